@@ -15,3 +15,29 @@ export function calculateDistanceMeters(from, to) {
     2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(latitudeTerm + latitudeScale * longitudeTerm))
   );
 }
+
+/** Returns the `{ west, south, east, north }` box around GeoJSON LineString features. */
+export function calculateBounds(lineFeatures) {
+  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+  for (const { geometry } of lineFeatures) {
+    for (const [lng, lat] of geometry.coordinates) {
+      bounds.west = Math.min(bounds.west, lng);
+      bounds.south = Math.min(bounds.south, lat);
+      bounds.east = Math.max(bounds.east, lng);
+      bounds.north = Math.max(bounds.north, lat);
+    }
+  }
+  return bounds;
+}
+
+export function isWithinBounds({ lat, lng }, { west, south, east, north }) {
+  return lng >= west && lng <= east && lat >= south && lat <= north;
+}
+
+/** Returns the arithmetic mean of a non-empty list of `{ lat, lng }` points. */
+export function calculateMeanPoint(points) {
+  return {
+    lat: points.reduce((sum, point) => sum + point.lat, 0) / points.length,
+    lng: points.reduce((sum, point) => sum + point.lng, 0) / points.length,
+  };
+}

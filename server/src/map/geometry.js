@@ -2,6 +2,8 @@ const EARTH_RADIUS_METERS = 6_371_008.8;
 
 export const METERS_PER_DEGREE = (EARTH_RADIUS_METERS * Math.PI) / 180;
 
+export const WORLD_BOUNDS = { west: -180, south: -90, east: 180, north: 90 };
+
 export function convertToRadians(degrees) {
   return (degrees * Math.PI) / 180;
 }

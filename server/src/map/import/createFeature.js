@@ -1,0 +1,4 @@
+/** Returns a GeoJSON feature. */
+export function createFeature(geometryType, coordinates, properties) {
+  return { type: 'Feature', properties, geometry: { type: geometryType, coordinates } };
+}

@@ -16,6 +16,7 @@ import { createNameKey, splitWords } from './tokenizer.js';
  * @property {string[]} aliases
  * @property {string} category
  * @property {number} importance From 0 to 1.
+ * @property {number} nameImportance The highest importance among its namesakes.
  * @property {{ from: object, to: object }[]} segments A point is one segment of length zero.
  * @property {{ west: number, south: number, east: number, north: number }} bounds
  */
@@ -86,7 +87,7 @@ function clusterParts(parts) {
   return clusters;
 }
 
-function mergeParts(parts, nameKey) {
+function mergeParts(parts, nameKey, nameImportance) {
   const [{ name, category, importance }] = parts.toSorted((a, b) => b.importance - a.importance);
   const segments = parts.flatMap((part) => part.segments);
   const aliases = [...new Set(parts.flatMap((part) => part.aliases))];
@@ -96,6 +97,7 @@ function mergeParts(parts, nameKey) {
     aliases,
     category,
     importance,
+    nameImportance,
     segments,
     bounds: calculateBounds(segments),
   };
@@ -103,9 +105,11 @@ function mergeParts(parts, nameKey) {
 
 function mergeNamesakes(parts) {
   const getNameKey = memoize((name) => createNameKey(splitWords(name)));
-  return [...groupBy(parts, (part) => getNameKey(part.name))].flatMap(([nameKey, namesakes]) =>
-    clusterParts(namesakes).map((cluster) => mergeParts(cluster, nameKey)),
-  );
+  const partsByNameKey = groupBy(parts, (part) => getNameKey(part.name));
+  return [...partsByNameKey].flatMap(([nameKey, namesakes]) => {
+    const nameImportance = Math.max(...namesakes.map((part) => part.importance));
+    return clusterParts(namesakes).map((cluster) => mergeParts(cluster, nameKey, nameImportance));
+  });
 }
 
 /**

@@ -1,7 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { appendToGroup, memoize } from './collections.js';
-import { createNameKey, listTokens, parseWord, splitWords } from './tokenizer.js';
-import { CATEGORY_WORDS, isTypeWord } from './vocabulary.js';
+import { createNameKey, createSynonymKey, listTokens, parseWord, splitWords } from './tokenizer.js';
+import { CATEGORY_WORDS } from './vocabulary.js';
 
 /**
  * One searchable text, shared by all the features that have it as a name or an alias.
@@ -9,6 +9,7 @@ import { CATEGORY_WORDS, isTypeWord } from './vocabulary.js';
  * @typedef {object} IndexedName
  * @property {string} text
  * @property {string} key
+ * @property {string} synonymKey
  * @property {import('./tokenizer.js').Word[]} words
  * @property {ReturnType<typeof listTokens>} tokens
  * @property {import('./collectFeatures.js').Feature[]} features
@@ -21,21 +22,17 @@ function collectNames(features) {
   for (const feature of features) {
     const texts = new Set([feature.name, ...feature.aliases]);
     const categoryWord = CATEGORY_WORDS[feature.category];
-    if (
-      categoryWord &&
-      !getWords(feature.name)
-        .slice(0, 1)
-        .some((word) => isTypeWord(word.stem))
-    ) {
+    if (categoryWord && getWords(feature.name)[0]?.kind !== 'type') {
       texts.add(`${categoryWord} ${feature.name}`);
     }
     for (const text of texts) appendToGroup(featuresByText, text, feature);
   }
-  return [...featuresByText].map(([text, namesakes]) => {
+  return Array.from(featuresByText, ([text, namesakes]) => {
     const words = getWords(text);
     return {
       text,
       key: createNameKey(words),
+      synonymKey: createSynonymKey(words),
       words,
       tokens: listTokens(words),
       features: namesakes,

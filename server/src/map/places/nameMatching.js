@@ -1,11 +1,8 @@
+import { COSTS } from './rankingCosts.js';
 import { findWordRanges, listTokens, splitWords } from './tokenizer.js';
 
-// Costs are on the scale of TERM_COSTS; the lowest total ranks first.
-const UNMATCHED_QUERY_WORD_COSTS = { generic: 2, specific: 8 };
-const UNMATCHED_NAME_WORD_COSTS = { generic: 0.1, specific: 0.3 };
-const MAX_UNMATCHED_NAME_COST = 1;
-const PARTIAL_NAME_COST = 1;
-const DIFFERENT_TEXT_COST = 2;
+// A name that needs both a typo and another type word is almost never the one that was meant.
+const FULL_MATCH_COST_LIMIT = COSTS.typo + COSTS.unmatchedQueryWord.type;
 
 /** Pairs query words with name words, cheapest pair first, using each word at most once. */
 function alignWords(query, nameTokens) {
@@ -27,63 +24,73 @@ function alignWords(query, nameTokens) {
   return alignment;
 }
 
+function isSpecific(word) {
+  return word.kind === 'specific';
+}
+
 function measureUnmatchedWords(words, matchedMask, costs) {
   let specificCount = 0;
   let cost = 0;
   words.forEach((word, index) => {
     if (matchedMask & (1 << index)) return;
-    if (!word.isGeneric) specificCount += 1;
-    cost += word.isGeneric ? costs.generic : costs.specific;
+    if (isSpecific(word)) specificCount += 1;
+    cost += costs[word.kind];
   });
   return { specificCount, cost };
 }
 
 /** A query such as "صيدلية" asks for the nearest of a type, whatever the rest of its name. */
 export function isTypeQuery(query) {
-  return query.words.length === 1 && query.words[0].isGeneric;
+  return query.words.length === 1 && query.words[0].kind === 'type';
+}
+
+function calculateNameCost(query, name, matchedMask) {
+  if (isTypeQuery(query)) return 0;
+  const { cost, specificCount } = measureUnmatchedWords(
+    name.words,
+    matchedMask,
+    COSTS.unmatchedNameWord,
+  );
+  const baseCost = specificCount > 0 ? COSTS.longerName : COSTS.rewordedName;
+  return baseCost + Math.min(cost, COSTS.maxUnmatchedNameWords);
 }
 
 function matchName(query, name) {
+  if (name.key === query.key || name.synonymKey === query.synonymKey) {
+    const cost = name.key === query.key ? 0 : COSTS.synonym;
+    return { name, cost, queryCost: cost, missingWordCount: 0 };
+  }
   const alignment = alignWords(query, name.tokens);
-  const queryRest = measureUnmatchedWords(
+  const unmatched = measureUnmatchedWords(
     query.words,
     alignment.queryMask,
-    UNMATCHED_QUERY_WORD_COSTS,
+    COSTS.unmatchedQueryWord,
   );
-  let cost = alignment.cost + queryRest.cost;
-  if (!isTypeQuery(query) && name.key !== query.key) {
-    const nameRest = measureUnmatchedWords(
-      name.words,
-      alignment.nameMask,
-      UNMATCHED_NAME_WORD_COSTS,
-    );
-    cost += DIFFERENT_TEXT_COST + Math.min(nameRest.cost, MAX_UNMATCHED_NAME_COST);
-    if (nameRest.specificCount > 0) cost += PARTIAL_NAME_COST;
-  }
-  return { name, cost, missingWordCount: queryRest.specificCount };
+  const queryCost = alignment.cost + unmatched.cost;
+  const cost = queryCost + calculateNameCost(query, name, alignment.nameMask);
+  return { name, cost, queryCost, missingWordCount: unmatched.specificCount };
 }
 
 /** Returns the postings of each word that a name must contain, the rarest word first. */
 function listRequiredPostings(query) {
-  const hasSpecificWord = query.words.some((word) => !word.isGeneric);
+  const hasSpecificWord = query.words.some(isSpecific);
   const countNames = (postings) => postings.reduce((count, { names }) => count + names.length, 0);
   return query.words
     .map((_, index) => query.postings.filter(({ wordMask }) => wordMask & (1 << index)))
-    .filter((_, index) => !hasSpecificWord || !query.words[index].isGeneric)
+    .filter((_, index) => !hasSpecificWord || isSpecific(query.words[index]))
     .sort((a, b) => countNames(a) - countNames(b));
 }
 
-function matchPostings(query, postings, maxMissingWordCount) {
+function matchPostings(query, postings) {
   const candidates = new Set();
   for (const { names } of postings) names.forEach((name) => candidates.add(name));
-  return [...candidates]
-    .map((name) => matchName(query, name))
-    .filter((match) => match.missingWordCount <= maxMissingWordCount);
+  return Array.from(candidates, (name) => matchName(query, name));
 }
 
 /** Returns `{ name, cost }` for each indexed name that has every specific word of `query`. */
 export function findFullMatches(query) {
-  return matchPostings(query, listRequiredPostings(query)[0], 0);
+  const [postings] = listRequiredPostings(query);
+  return matchPostings(query, postings).filter((match) => match.queryCost < FULL_MATCH_COST_LIMIT);
 }
 
 /** Returns `{ name, cost }` for each indexed name that has at least half of the specific words. */
@@ -92,7 +99,9 @@ export function findPartialMatches(query) {
   const maxMissingWordCount = Math.floor(postingsByWord.length / 2);
   // A name that lacks at most n words has one of the n + 1 rarest.
   const postings = postingsByWord.slice(0, maxMissingWordCount + 1).flat();
-  return matchPostings(query, postings, maxMissingWordCount);
+  return matchPostings(query, postings).filter(
+    (match) => match.missingWordCount <= maxMissingWordCount,
+  );
 }
 
 /**

@@ -1,10 +1,6 @@
-import FlatQueue from 'flatqueue';
-import { groupBy } from './collections.js';
-import {
-  calculateBoundsDistanceMeters,
-  findNearestPoint,
-  getBoundsCenter,
-} from './featureGeometry.js';
+import { calculateDistanceMeters } from '../geometry.js';
+import { selectBestCandidates } from './candidateRanking.js';
+import { calculateBoundsDistanceMeters } from './featureGeometry.js';
 import { createNameIndex } from './nameIndex.js';
 import {
   findFullMatches,
@@ -13,50 +9,79 @@ import {
   isTypeQuery,
 } from './nameMatching.js';
 import { expandQuery } from './queryExpansion.js';
-import { splitWords } from './tokenizer.js';
+import { createAreaQualifierParser, parseQuery } from './queryParser.js';
+import { COSTS } from './rankingCosts.js';
+import { hasArabicLetter } from './tokenizer.js';
 
 const MAX_RESULT_COUNT = 10;
-const HALF_COST_DISTANCE_METERS = 3000;
+const AREA_RADIUS_METERS = 1500;
 
-/** Grows from 0 towards 1, so distance reorders only names that match about equally well. */
-function calculateDistanceCost(distanceMeters) {
-  return distanceMeters / (distanceMeters + HALF_COST_DISTANCE_METERS);
+function listCandidates(query, matches, origin) {
+  const candidates = [];
+  for (const { name, cost } of matches) {
+    for (const feature of name.features) {
+      const alias = feature.aliases.includes(name.text) ? name.text : undefined;
+      // With an origin, namesakes share one importance, so that distance alone orders them.
+      const importance = origin ? feature.nameImportance : feature.importance;
+      const featureCost =
+        (alias ? COSTS.alias : 0) - (isTypeQuery(query) && origin ? 0 : importance);
+      candidates.push({ feature, alias, origin, cost: cost + featureCost });
+    }
+  }
+  return candidates;
 }
 
+/** Shows a matched Arabic alias, since people often know a street only by its former name. */
+function formatResultName({ feature, alias }) {
+  return alias && hasArabicLetter(alias) ? `${feature.name} (${alias})` : feature.name;
+}
+
+/**
+ * @param {import('./collectFeatures.js').Feature[]} features
+ * @param {(feature: object, point: object) => string} describeFeature Gives a result's address.
+ */
 export function createPlaceSearch(features, describeFeature) {
   const nameIndex = createNameIndex(features);
-  const importanceByNameKey = new Map(
-    [...groupBy(features, (feature) => feature.nameKey)].map(([nameKey, namesakes]) => [
-      nameKey,
-      Math.max(...namesakes.map((feature) => feature.importance)),
-    ]),
+  const parseAreaQualifiers = createAreaQualifierParser(
+    features.filter((feature) => feature.category === 'area'),
   );
 
+  function findCandidatesInArea({ nameWords, areaCenter }) {
+    const query = expandQuery(nameIndex, nameWords);
+    return listCandidates(query, findFullMatches(query), areaCenter)
+      .filter(
+        ({ feature }) =>
+          calculateBoundsDistanceMeters(feature.bounds, areaCenter) <= AREA_RADIUS_METERS,
+      )
+      .map((candidate) => ({ ...candidate, cost: candidate.cost + COSTS.areaQualifier }));
+  }
+
+  function findCandidates(query, near) {
+    const candidates = [
+      ...listCandidates(query, findFullMatches(query), near),
+      ...parseAreaQualifiers(query.words).flatMap(findCandidatesInArea),
+    ];
+    return candidates.length > 0
+      ? candidates
+      : listCandidates(query, findPartialMatches(query), near);
+  }
+
   return function searchPlaces(text, near) {
-    const words = splitWords(text);
+    const words = parseQuery(text);
     if (words.length === 0) return [];
+
     const query = expandQuery(nameIndex, words);
-    const fullMatches = findFullMatches(query);
-    const queue = new FlatQueue();
-    for (const { name, cost } of fullMatches.length > 0 ? fullMatches : findPartialMatches(query)) {
-      for (const feature of name.features) {
-        const importance = isTypeQuery(query) ? 0 : importanceByNameKey.get(feature.nameKey);
-        const distanceMeters = near ? calculateBoundsDistanceMeters(feature.bounds, near) : 0;
-        queue.push(feature, cost - importance + calculateDistanceCost(distanceMeters));
-      }
-    }
-    const bestFeatures = new Set();
-    while (queue.length > 0 && bestFeatures.size < MAX_RESULT_COUNT) bestFeatures.add(queue.pop());
-    return [...bestFeatures].map((feature) => {
-      const point = findNearestPoint(feature.segments, near ?? getBoundsCenter(feature.bounds));
+    const selections = selectBestCandidates(findCandidates(query, near), MAX_RESULT_COUNT);
+    return selections.map(({ candidate, point }) => {
+      const name = formatResultName(candidate);
       return {
-        name: feature.name,
-        address: describeFeature(feature, point),
-        category: feature.category,
+        name,
+        address: describeFeature(candidate.feature, point),
+        category: candidate.feature.category,
         lat: point.lat,
         lng: point.lng,
-        ...(near && { distanceMeters: Math.round(point.distanceMeters) }),
-        matchRanges: findMatchRanges(query, feature.name),
+        ...(near && { distanceMeters: Math.round(calculateDistanceMeters(near, point)) }),
+        matchRanges: findMatchRanges(query, name),
       };
     });
   };

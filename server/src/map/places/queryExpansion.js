@@ -1,17 +1,17 @@
 import { appendToGroup } from './collections.js';
-import { createNameKey, listTokens } from './tokenizer.js';
+import { COSTS } from './rankingCosts.js';
+import { createNameKey, createSynonymKey, listTokens } from './tokenizer.js';
 import { getSynonyms } from './vocabulary.js';
 
 /**
  * @typedef {object} Query
  * @property {string} key
+ * @property {string} synonymKey
  * @property {import('./tokenizer.js').Word[]} words
  * @property {Map<string, { wordMask: number, cost: number }[]>} readingsByTerm For each term of
  *   the index, the query words that can stand for it.
  * @property {{ wordMask: number, names: object[] }[]} postings The names under those terms.
  */
-
-export const TERM_COSTS = { exact: 0, synonym: 0.2, prefix: 1, typo: 5 };
 
 const MIN_TYPO_TERM_LENGTH = 3;
 const MIN_TYPO_PAIR_LENGTH = 5;
@@ -38,17 +38,16 @@ function expandToken(nameIndex, token, wordCount) {
     if (names && !expansions.has(term)) expansions.set(term, { cost, names });
   };
 
-  addTerm(token.term, TERM_COSTS.exact);
-  for (const synonym of getSynonyms(token.term)) addTerm(synonym, TERM_COSTS.synonym);
+  addTerm(token.term, 0);
+  for (const synonym of getSynonyms(token.term)) addTerm(synonym, COSTS.synonym);
   const coversLastWord = token.wordMask >> (wordCount - 1) === 1;
   if (coversLastWord) {
-    for (const [term, names] of nameIndex.atPrefix(token.term))
-      addTerm(term, TERM_COSTS.prefix, names);
+    for (const [term, names] of nameIndex.atPrefix(token.term)) addTerm(term, COSTS.prefix, names);
   }
   if (allowsTypo(token, wordCount)) {
     for (const [term, [names]] of nameIndex.fuzzyGet(token.term, 1))
-      addTerm(term, TERM_COSTS.typo, names);
-    for (const term of listTranspositions(token.term)) addTerm(term, TERM_COSTS.typo);
+      addTerm(term, COSTS.typo, names);
+    for (const term of listTranspositions(token.term)) addTerm(term, COSTS.typo);
   }
   return expansions;
 }
@@ -63,5 +62,11 @@ export function expandQuery(nameIndex, words) {
       postings.push({ wordMask: token.wordMask, names });
     }
   }
-  return { key: createNameKey(words), words, readingsByTerm, postings };
+  return {
+    key: createNameKey(words),
+    synonymKey: createSynonymKey(words),
+    words,
+    readingsByTerm,
+    postings,
+  };
 }

@@ -5,7 +5,7 @@ import { findNearestPoint } from './featureGeometry.js';
 /** Indexes the segments of `features` for nearest-feature queries. */
 export function createSpatialIndex(features) {
   // Flatbush rejects an empty index.
-  if (features.length === 0) return { findNearest: () => undefined };
+  if (features.length === 0) return { findNearest: () => undefined, findAround: () => [] };
 
   const segments = [];
   const segmentFeatures = [];
@@ -34,23 +34,33 @@ export function createSpatialIndex(features) {
     return { feature: segmentFeatures[index], lat, lng, distanceMeters };
   }
 
+  function findSegmentsAround(point, radiusMeters, filter) {
+    const x = point.lng * lngScale;
+    const radius = radiusMeters / METERS_PER_DEGREE;
+    return tree.search(x - radius, point.lat - radius, x + radius, point.lat + radius, filter);
+  }
+
+  /** Returns the feature of each segment in the square that extends `radiusMeters` from `point`. */
+  function findAround(point, radiusMeters) {
+    return findSegmentsAround(point, radiusMeters).map((index) => segmentFeatures[index]);
+  }
+
   /** Returns `{ feature, lat, lng, distanceMeters }`, or `undefined` when nothing is in range. */
   function findNearest(point, maxDistanceMeters = Infinity, isAccepted = () => true) {
-    const x = point.lng * lngScale;
-    const y = point.lat;
     const filter = (index) => isAccepted(segmentFeatures[index]);
-    const [firstIndex] = tree.neighbors(x, y, 1, maxDistanceMeters / METERS_PER_DEGREE, filter);
+    const maxDistance = maxDistanceMeters / METERS_PER_DEGREE;
+    const [firstIndex] = tree.neighbors(point.lng * lngScale, point.lat, 1, maxDistance, filter);
     if (firstIndex === undefined) return undefined;
 
     // The nearest bounding box need not hold the nearest segment, but it limits the radius.
     let nearest = measureSegment(firstIndex, point);
-    const radius = Math.min(nearest.distanceMeters, maxDistanceMeters) / METERS_PER_DEGREE;
-    for (const index of tree.search(x - radius, y - radius, x + radius, y + radius, filter)) {
+    const radiusMeters = Math.min(nearest.distanceMeters, maxDistanceMeters);
+    for (const index of findSegmentsAround(point, radiusMeters, filter)) {
       const candidate = measureSegment(index, point);
       if (candidate.distanceMeters < nearest.distanceMeters) nearest = candidate;
     }
     return nearest.distanceMeters <= maxDistanceMeters ? nearest : undefined;
   }
 
-  return { findNearest };
+  return { findNearest, findAround };
 }

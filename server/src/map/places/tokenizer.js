@@ -1,11 +1,12 @@
 import { normalizeArabic } from '../../text/normalizeArabic.js';
-import { isGenericWord } from './vocabulary.js';
+import { getSynonyms, getWordKind } from './vocabulary.js';
 
 /**
  * @typedef {object} Word
  * @property {string} text The normalized spelling.
  * @property {string} stem `text` without the definite article.
- * @property {boolean} isGeneric
+ * @property {string} canonicalStem Equal for synonyms.
+ * @property {'type' | 'filler' | 'specific'} kind
  * @property {boolean} isNumber
  */
 
@@ -18,11 +19,16 @@ const APOSTROPHES = /['’]/g;
 const ARABIC_ARTICLE = /^ال(?=..)/;
 const LATIN_ARTICLE = /^[ae]l$/;
 
+export function hasArabicLetter(text) {
+  return /[ء-ي]/.test(text);
+}
+
 /** @returns {Word} */
 export function parseWord(spelling) {
   const text = normalizeArabic(spelling).replace(APOSTROPHES, '');
   const stem = text.replace(ARABIC_ARTICLE, '');
-  return { text, stem, isGeneric: isGenericWord(stem), isNumber: /^\d/.test(text) };
+  const [canonicalStem] = getSynonyms(stem);
+  return { text, stem, canonicalStem, kind: getWordKind(stem), isNumber: /^\d/.test(text) };
 }
 
 function isSearchable(word) {
@@ -48,7 +54,13 @@ export function findWordRanges(text) {
 
 /** Returns a key that is equal for names that differ only in spelling variants and spaces. */
 export function createNameKey(words) {
-  return words.map((word) => word.text).join('');
+  // The space after a number keeps "4/5" apart from "45".
+  return words.map((word) => (word.isNumber ? `${word.text} ` : word.text)).join('');
+}
+
+/** Like `createNameKey`, and also equal for names that differ in articles and synonyms. */
+export function createSynonymKey(words) {
+  return words.map((word) => word.canonicalStem).join('');
 }
 
 /**

@@ -71,18 +71,20 @@ const fillerStems = new Set(parseWords(FILLER_WORDS));
 const synonymsByStem = new Map(
   [...TYPE_WORD_GROUPS, ...NAME_WORD_GROUPS]
     .map(parseWords)
-    .flatMap((stems) => stems.map((stem) => [stem, stems.filter((other) => other !== stem)])),
+    .flatMap((stems) => stems.map((stem) => [stem, stems])),
 );
 
-export function isTypeWord(stem) {
-  return typeStems.has(stem);
+/**
+ * Only `specific` words identify a place. People add or omit the other kinds at will.
+ *
+ * @returns {'type' | 'filler' | 'specific'}
+ */
+export function getWordKind(stem) {
+  if (typeStems.has(stem)) return 'type';
+  return fillerStems.has(stem) ? 'filler' : 'specific';
 }
 
-/** A generic word can be left out of a name, or added to it, and still mean the same place. */
-export function isGenericWord(stem) {
-  return typeStems.has(stem) || fillerStems.has(stem);
-}
-
+/** Returns the synonym group that includes `stem`, with its canonical word first. */
 export function getSynonyms(stem) {
-  return synonymsByStem.get(stem) ?? [];
+  return synonymsByStem.get(stem) ?? [stem];
 }

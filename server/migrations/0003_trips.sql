@@ -1,0 +1,54 @@
+-- Up Migration
+
+CREATE TABLE trips (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  reference_number bigint GENERATED ALWAYS AS IDENTITY (START WITH 100001) UNIQUE,
+  version integer NOT NULL DEFAULT 1,
+  status text NOT NULL DEFAULT 'searching' CHECK (status IN (
+    'searching', 'accepted', 'started', 'completed',
+    'cancelled_by_customer', 'cancelled_by_driver', 'cancelled_by_admin', 'expired'
+  )),
+  customer_id uuid NOT NULL REFERENCES users,
+  driver_id uuid REFERENCES users,
+  -- The stops, polyline and note become NULL when the customer's data is erased.
+  pickup_lat double precision,
+  pickup_lng double precision,
+  pickup_address text,
+  dropoff_lat double precision,
+  dropoff_lng double precision,
+  dropoff_address text,
+  polyline text,
+  load_note text,
+  distance_km numeric(6, 1) NOT NULL,
+  distance_source text NOT NULL CHECK (distance_source IN ('road', 'straight_line')),
+  duration_minutes integer NOT NULL,
+  base_fare_egp numeric(7, 2) NOT NULL,
+  per_km_egp numeric(7, 2) NOT NULL,
+  fare_egp integer NOT NULL,
+  cancel_reason text,
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  expires_at timestamptz(3) NOT NULL,
+  accepted_at timestamptz(3),
+  started_at timestamptz(3),
+  completed_at timestamptz(3),
+  cancelled_at timestamptz(3)
+);
+
+CREATE UNIQUE INDEX trips_one_active_per_customer ON trips (customer_id)
+  WHERE status IN ('searching', 'accepted', 'started');
+CREATE UNIQUE INDEX trips_one_active_per_driver ON trips (driver_id)
+  WHERE status IN ('accepted', 'started');
+
+CREATE TABLE trip_offers (
+  trip_id uuid NOT NULL REFERENCES trips,
+  driver_id uuid NOT NULL REFERENCES users,
+  response text NOT NULL DEFAULT 'pending'
+    CHECK (response IN ('pending', 'accepted', 'rejected', 'missed')),
+  pickup_distance_meters integer NOT NULL,
+  sent_at timestamptz(3) NOT NULL DEFAULT now(),
+  expires_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (trip_id, driver_id)
+);
+
+CREATE UNIQUE INDEX trip_offers_one_accepted_per_trip ON trip_offers (trip_id)
+  WHERE response = 'accepted';

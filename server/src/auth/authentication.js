@@ -1,0 +1,72 @@
+import { ApiError } from '../http/apiError.js';
+
+const PUBLIC_PATHS = new Set([
+  '/health',
+  '/config',
+  '/policy',
+  '/privacy',
+  '/auth/otp',
+  '/auth/login',
+]);
+
+const SELECT_CALLER = `
+  SELECT id, role, name, blocked, deletion_requested_at, session_id
+  FROM users WHERE id = $1 AND deleted_at IS NULL`;
+
+/**
+ * The authenticated user of a request or socket.
+ *
+ * @typedef {{ id: string, role: string, name: string | null, sessionId: string }} Caller
+ */
+
+export function assertAccountEnabled(user) {
+  if (user.blocked) throw new ApiError('blocked');
+  if (user.deletionRequestedAt) throw new ApiError('deletion_requested');
+}
+
+function assertSessionValid(user, sessionId) {
+  if (!user) throw new ApiError('unauthorized');
+  assertAccountEnabled(user);
+  if (user.sessionId !== sessionId) throw new ApiError('unauthorized');
+}
+
+/** @returns {Promise<Caller>} */
+export async function authenticateToken({ database, sessionTokens }, token) {
+  const { userId, sessionId } = await sessionTokens.verifyToken(token);
+  const caller = await database.queryRow(SELECT_CALLER, [userId]);
+  assertSessionValid(caller, sessionId);
+  return caller;
+}
+
+/**
+ * Locks the caller's user row, and repeats the checks under that lock: a block, sign-out or role
+ * switch may have committed since authentication. It is the first lock of a transaction.
+ *
+ * @returns {Promise<Caller>}
+ */
+export async function lockCaller(transaction, caller) {
+  const lockedCaller = await transaction.queryRow(`${SELECT_CALLER} FOR NO KEY UPDATE`, [
+    caller.id,
+  ]);
+  assertSessionValid(lockedCaller, caller.sessionId);
+  if (lockedCaller.role !== caller.role) throw new ApiError('forbidden');
+  return lockedCaller;
+}
+
+/** Sets `request.caller` on every path that is not public. */
+export function createAuthenticator(context) {
+  return async (request, _response, next) => {
+    if (!PUBLIC_PATHS.has(request.path)) {
+      const token = /^Bearer (.+)$/i.exec(request.headers.authorization)?.[1];
+      request.caller = await authenticateToken(context, token);
+    }
+    next();
+  };
+}
+
+export function requireRole(...roles) {
+  return (request, _response, next) => {
+    if (!roles.includes(request.caller.role)) throw new ApiError('forbidden');
+    next();
+  };
+}

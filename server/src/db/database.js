@@ -1,0 +1,89 @@
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 2_000;
+const QUERY_TIMEOUT_MS = 10_000;
+
+/**
+ * What the database and a transaction both offer. Column names arrive in camelCase.
+ *
+ * @typedef {object} Queryable
+ * @property {(sql: string, values?: unknown[]) => Promise<object[]>} queryRows
+ * @property {(sql: string, values?: unknown[]) => Promise<object | undefined>} queryRow
+ *
+ * @typedef {Queryable & { afterCommit: (callback: () => void) => void }} Transaction
+ */
+
+const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
+typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
+// By default pg turns a date into midnight in the time zone of the process.
+typeParsers.setTypeParser(pg.types.builtins.DATE, String);
+
+function convertToCamelCase(columnName) {
+  return columnName.replace(/_([a-z])/g, (_match, letter) => letter.toUpperCase());
+}
+
+/** @returns {Queryable} */
+function createQueryable(client) {
+  async function queryRows(sql, values) {
+    const result = await client.query({ text: sql, values, rowMode: 'array' });
+    const keys = result.fields.map((field) => convertToCamelCase(field.name));
+    return result.rows.map((row) =>
+      Object.fromEntries(keys.map((key, index) => [key, row[index]])),
+    );
+  }
+
+  async function queryRow(sql, values) {
+    const [row] = await queryRows(sql, values);
+    return row;
+  }
+
+  return { queryRows, queryRow };
+}
+
+export function createPool({ databaseUrl, poolSize, logger }) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    types: typeParsers,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
+  // An 'error' event with no listener ends the process. The pool reports its idle clients only.
+  const logConnectionError = (error) => logger.warn({ err: error }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool) {
+  /**
+   * Runs `operation` in one transaction, then its `afterCommit` callbacks.
+   *
+   * @template Result
+   * @param {(transaction: Transaction) => Promise<Result>} operation
+   * @returns {Promise<Result>}
+   */
+  async function runTransaction(operation) {
+    const client = await pool.connect();
+    const commitCallbacks = [];
+    let result;
+    try {
+      await client.query('BEGIN');
+      result = await operation({
+        ...createQueryable(client),
+        afterCommit: (callback) => commitCallbacks.push(callback),
+      });
+      await client.query('COMMIT');
+    } catch (error) {
+      // Releasing with an error discards the connection, which also rolls back.
+      await client.query('ROLLBACK').then(() => client.release(), client.release);
+      throw error;
+    }
+    client.release();
+    commitCallbacks.forEach((callback) => callback());
+    return result;
+  }
+
+  return { ...createQueryable(pool), runTransaction, close: () => pool.end() };
+}

@@ -1,0 +1,16 @@
+import { fileURLToPath } from 'node:url';
+import OpenApiValidator from 'express-openapi-validator';
+
+export const OPENAPI_PATH = fileURLToPath(new URL('../../openapi.yaml', import.meta.url));
+export const MAX_IMAGE_BYTES = 8 * 1024 * 1024;
+
+export function createOpenApiValidator({ validateResponses }) {
+  return OpenApiValidator.middleware({
+    apiSpec: OPENAPI_PATH,
+    validateResponses,
+    // The validator's security handlers drop error codes, so authentication runs before it.
+    validateSecurity: false,
+    serDes: [OpenApiValidator.serdes.dateTime.serializer],
+    fileUploader: { limits: { fileSize: MAX_IMAGE_BYTES, files: 2, fields: 0 } },
+  });
+}

@@ -1,3 +1,4 @@
+import { COASTLINE, GARDENS, LAKES, SEA_CORNERS } from './areas.js';
 import { MAIN_ROADS, ROUNDABOUTS } from './mainRoads.js';
 import { findFaces, insertJunctions, removeSegments, selectConnectedRoads } from './network.js';
 import { readLandmarks, readSettlements } from './places.js';
@@ -13,7 +14,6 @@ import {
   unprojectPoint,
 } from './plane.js';
 import { fillCell } from './sideStreets.js';
-import { COASTLINE, LAKES, SEA_CORNERS } from './water.js';
 
 const CREDIT = 'خريطة تقريبية للإسكندرية من إعداد نموذج ذكاء اصطناعي، وشوارعها الجانبية مولّدة آليًا';
 const RANDOM_SEED = 2027;
@@ -57,7 +57,7 @@ function buildRoundabout({ name, center, radiusMeters }) {
     const angle = (2 * Math.PI * index) / ROUNDABOUT_POINT_COUNT;
     return [x + radiusMeters * Math.cos(angle), y + radiusMeters * Math.sin(angle)];
   });
-  return { properties: { highway: 'secondary', name, oneway: true }, points: closeRing(ring) };
+  return { properties: { highway: 'primary', name, oneway: true }, points: closeRing(ring) };
 }
 
 function isSegmentInside(segment, rings, fractions) {
@@ -75,6 +75,11 @@ function connectRoads({ roads, roundabouts, lakes, getRandom }) {
   return selectConnectedRoads(
     removeSegments(insertJunctions([...roads, ...roundabouts]), shouldRemove),
   );
+}
+
+function findGardenBlocks(roads) {
+  const points = parsePath(GARDENS);
+  return findFaces(roads).filter((block) => points.some((point) => isInsideRing(point, block)));
 }
 
 /** Unprojects a path, without the repeated coordinates that rounding produces. */
@@ -109,11 +114,12 @@ export function buildStarterMap() {
     fillCell(face, { settlements, parkPoints, getRandom }),
   );
   const streets = contents.filter(({ street }) => street).map(({ street }) => street);
-  const parks = contents.filter(({ park }) => park).map(({ park }) => closeRing(park));
+  const roads = connectRoads({ roads: [...mainRoads, ...streets], roundabouts, lakes, getRandom });
+  const parks = contents.filter(({ park }) => park).map(({ park }) => park);
 
   return {
     credit: CREDIT,
-    roads: connectRoads({ roads: [...mainRoads, ...streets], roundabouts, lakes, getRandom })
+    roads: roads
       .map(({ properties, points }) =>
         createFeature(properties, 'LineString', unprojectPath(points)),
       )
@@ -122,8 +128,13 @@ export function buildStarterMap() {
       createFeature(properties, 'Point', unprojectPoint(point)),
     ),
     areas: [
+      // dev/previewMapRoutes.js reads the first area as the sea.
       ...createAreaFeatures('water', [sea, ...lakes]),
-      ...createAreaFeatures('park', [...parks, ...roundabouts.map(({ points }) => points)]),
+      ...createAreaFeatures('park', [...parks, ...findGardenBlocks(roads)].map(closeRing)),
+      ...createAreaFeatures(
+        'park',
+        roundabouts.map(({ points }) => points),
+      ),
     ],
   };
 }

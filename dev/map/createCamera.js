@@ -1,0 +1,94 @@
+import { bounds, point } from 'leaflet';
+import { CAMERA_DURATION_MS, FIT_MARGIN, STREET_ZOOM } from '../../src/constants/map';
+import { calculateFitCorners } from '../../src/utils/mapBounds';
+
+// Keeps the zoom finite when overlays cover nearly the whole map.
+const MIN_FIT_SIZE = 40;
+
+/**
+ * Gives a Leaflet map the padding behavior of Google Maps: the camera's center is the center of
+ * the padded area, and stays there when the padding or the map's size changes. The map fires
+ * `gesturestart` when the user starts a move, and `centerchange` with `center` after any move.
+ *
+ * @param {import('leaflet').Map} map
+ */
+export function createCamera(map, initialCenter) {
+  let padding = { top: 0, bottom: 0 };
+  // Null during a gesture.
+  let target = { center: initialCenter, zoom: STREET_ZOOM };
+  let isApplyingTarget = false;
+  // A map opens on its final view: moves before the first `drawend` are not animated.
+  let canAnimate = false;
+
+  function getPaddingOffset() {
+    return point(0, (padding.top - padding.bottom) / 2);
+  }
+
+  function applyTarget({ isAnimated = canAnimate } = {}) {
+    // A screen that the navigator hides has no size.
+    if (!target || map.getSize().x === 0) return;
+    const { center, zoom } = target;
+    const mapCenter = map.unproject(map.project(center, zoom).subtract(getPaddingOffset()), zoom);
+    isApplyingTarget = true;
+    map.flyTo(mapCenter, zoom, { animate: isAnimated, duration: CAMERA_DURATION_MS / 1000 });
+    isApplyingTarget = false;
+  }
+
+  function calculateFitTarget(points) {
+    const extent = bounds(calculateFitCorners(points).map((corner) => map.project(corner, 0)));
+    const freeSize = map
+      .getSize()
+      .subtract([
+        FIT_MARGIN.left + FIT_MARGIN.right,
+        FIT_MARGIN.top + FIT_MARGIN.bottom + padding.top + padding.bottom,
+      ]);
+    const scale = Math.min(
+      Math.max(MIN_FIT_SIZE, freeSize.x) / extent.getSize().x,
+      Math.max(MIN_FIT_SIZE, freeSize.y) / extent.getSize().y,
+    );
+    const marginOffset = point(0, (FIT_MARGIN.bottom - FIT_MARGIN.top) / 2 / scale);
+    return {
+      center: map.unproject(extent.getCenter().add(marginOffset), 0),
+      zoom: Math.log2(scale),
+      points,
+    };
+  }
+
+  map.setView(initialCenter, STREET_ZOOM);
+  map.on({
+    movestart() {
+      if (isApplyingTarget) return;
+      target = null;
+      map.fire('gesturestart');
+    },
+    moveend() {
+      target ??= {
+        center: map.containerPointToLatLng(map.getSize().divideBy(2).add(getPaddingOffset())),
+        zoom: map.getZoom(),
+      };
+      map.fire('centerchange', { center: target.center });
+    },
+    drawend() {
+      canAnimate = !window.matchMedia('(prefers-reduced-motion: reduce)').matches;
+    },
+    resize() {
+      if (target?.points) target = calculateFitTarget(target.points);
+      applyTarget({ isAnimated: false });
+    },
+  });
+
+  return {
+    setPadding(nextPadding) {
+      padding = nextPadding;
+      applyTarget();
+    },
+    centerOn(center) {
+      target = { center, zoom: STREET_ZOOM };
+      applyTarget();
+    },
+    fitPoints(points) {
+      target = calculateFitTarget(points);
+      applyTarget();
+    },
+  };
+}

@@ -1,0 +1,199 @@
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import NativeMapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import {
+  CAMERA_DURATION_MS,
+  DRIVER_HALO_COLOR,
+  DRIVER_HALO_RADII_METERS,
+  FIT_MARGIN,
+  MARKERS,
+  ROUTE_CASING_WIDTH,
+  ROUTE_WIDTH,
+  STREET_ZOOM,
+} from '../constants/map';
+import { colors } from '../constants/tokens';
+import { useAnimatedPosition } from '../hooks/useAnimatedPosition';
+import { calculateFitCorners } from '../utils/mapBounds';
+import { MAP_STYLE } from './mapStyle';
+
+// Physical pixels on Android and meters on iOS.
+const DASH_PATTERN = [30, 24];
+
+function convertToCoordinate({ lat, lng }) {
+  return { latitude: lat, longitude: lng };
+}
+
+function convertToPoint({ latitude, longitude }) {
+  return { lat: latitude, lng: longitude };
+}
+
+function createStreetCamera(point) {
+  return { center: convertToCoordinate(point), zoom: STREET_ZOOM, heading: 0, pitch: 0 };
+}
+
+function RouteLine({ coordinates, isApproximate }) {
+  const path = useMemo(() => coordinates.map(convertToCoordinate), [coordinates]);
+  return (
+    <>
+      <Polyline
+        coordinates={path}
+        strokeColor={colors.white}
+        strokeWidth={ROUTE_CASING_WIDTH}
+        zIndex={1}
+      />
+      <Polyline
+        // The native polyline ignores the removal of `lineDashPattern`, so it is remounted.
+        key={isApproximate ? 'dashed' : 'solid'}
+        testID="route-line"
+        coordinates={path}
+        strokeColor={colors.route}
+        strokeWidth={ROUTE_WIDTH}
+        lineCap={isApproximate ? 'butt' : 'round'}
+        lineDashPattern={isApproximate ? DASH_PATTERN : undefined}
+        zIndex={2}
+      />
+    </>
+  );
+}
+
+function ImageMarker({ kind, point, ...markerProps }) {
+  const { image, anchor } = MARKERS[kind];
+  return (
+    <Marker
+      coordinate={convertToCoordinate(point)}
+      image={image}
+      anchor={anchor}
+      {...markerProps}
+    />
+  );
+}
+
+function PinMarker({ kind, point, onMove }) {
+  return (
+    <ImageMarker
+      testID={`${kind}-pin`}
+      kind={kind}
+      point={point}
+      draggable={Boolean(onMove)}
+      onDragEnd={({ nativeEvent }) => onMove?.(kind, convertToPoint(nativeEvent.coordinate))}
+      zIndex={2}
+    />
+  );
+}
+
+function DriverMarker({ driver, hasHalo }) {
+  const position = useAnimatedPosition(driver);
+  return (
+    <>
+      {hasHalo &&
+        DRIVER_HALO_RADII_METERS.map((radius) => (
+          <Circle
+            key={radius}
+            testID="driver-halo"
+            center={convertToCoordinate(position)}
+            radius={radius}
+            fillColor={DRIVER_HALO_COLOR}
+            strokeColor="transparent"
+          />
+        ))}
+      <ImageMarker
+        testID="driver-marker"
+        kind="driver"
+        point={position}
+        rotation={position.heading}
+        flat
+        zIndex={1}
+      />
+    </>
+  );
+}
+
+/** @param {import('../components/map/TripMap').MapViewProps} props */
+export function MapView({
+  ref,
+  initialCenter,
+  padding,
+  pickup,
+  dropoff,
+  driver,
+  hasDriverHalo,
+  route,
+  isInteractive,
+  onPress,
+  onPinMove,
+  onUserPan,
+  onCenterChange,
+  onReady,
+  accessibilityLabel,
+}) {
+  const nativeMapRef = useRef(null);
+  const [isReady, setIsReady] = useState(false);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      fitPoints(points) {
+        const corners = calculateFitCorners(points).map(convertToCoordinate);
+        nativeMapRef.current.fitToCoordinates(corners, { edgePadding: FIT_MARGIN });
+      },
+      centerOn(point) {
+        nativeMapRef.current.animateCamera(createStreetCamera(point), {
+          duration: CAMERA_DURATION_MS,
+        });
+      },
+    }),
+    [],
+  );
+
+  function handleMapReady() {
+    setIsReady(true);
+    onReady?.();
+  }
+
+  function handlePress({ nativeEvent }) {
+    // A marker's press event bubbles to the map.
+    if (!isInteractive || nativeEvent.action === 'marker-press') return;
+    onPress?.(convertToPoint(nativeEvent.coordinate));
+  }
+
+  function handleRegionChangeStart(_region, { isGesture }) {
+    if (isGesture) onUserPan?.();
+  }
+
+  return (
+    <NativeMapView
+      ref={nativeMapRef}
+      testID="map"
+      accessibilityLabel={accessibilityLabel}
+      style={StyleSheet.absoluteFill}
+      provider={PROVIDER_GOOGLE}
+      customMapStyle={MAP_STYLE}
+      userInterfaceStyle="light"
+      initialCamera={createStreetCamera(initialCenter)}
+      // Android dereferences a null GoogleMap when `mapPadding` changes before `onMapReady`.
+      mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsBuildings={false}
+      showsIndoors={false}
+      onMapReady={handleMapReady}
+      onPress={handlePress}
+      onPoiClick={handlePress}
+      onRegionChangeStart={handleRegionChangeStart}
+      onRegionChangeComplete={(region) => onCenterChange?.(convertToPoint(region))}
+    >
+      {isReady && (
+        <>
+          {route && <RouteLine {...route} />}
+          {driver && <DriverMarker driver={driver} hasHalo={hasDriverHalo} />}
+          {pickup && <PinMarker kind="pickup" point={pickup} onMove={onPinMove} />}
+          {dropoff && <PinMarker kind="dropoff" point={dropoff} onMove={onPinMove} />}
+        </>
+      )}
+    </NativeMapView>
+  );
+}

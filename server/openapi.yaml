@@ -333,10 +333,9 @@ paths:
                 required: [trip]
                 properties:
                   trip:
-                    type: object
-                    nullable: true
-                    allOf:
+                    oneOf:
                       - { $ref: '#/components/schemas/Trip' }
+                      - { $ref: '#/components/schemas/NullValue' }
         default: { $ref: '#/components/responses/Error' }
 
   /trips/recent-destinations:
@@ -1100,6 +1099,9 @@ components:
         - otp_send_failed
         - service_unavailable
 
+    # In OpenAPI 3.0, `nullable` has no effect on a referenced schema.
+    NullValue: { type: object, nullable: true, enum: [null] }
+
     Latitude: { type: number, minimum: -90, maximum: 90 }
 
     Longitude: { type: number, minimum: -180, maximum: 180 }
@@ -1224,10 +1226,9 @@ components:
           nullable: true
           description: 30 days after `deletionRequestedAt`
         driverProfile:
-          type: object
-          nullable: true
-          allOf:
+          oneOf:
             - { $ref: '#/components/schemas/DriverProfile' }
+            - { $ref: '#/components/schemas/NullValue' }
           description: Null for a user who has never been a driver
 
     DriverProfile:
@@ -1405,16 +1406,14 @@ components:
         customerId: { type: string, format: uuid }
         driverId: { type: string, format: uuid, nullable: true }
         pickup:
-          type: object
-          nullable: true
-          allOf:
+          oneOf:
             - { $ref: '#/components/schemas/TripStop' }
+            - { $ref: '#/components/schemas/NullValue' }
           description: Null once the customer's data is erased
         dropoff:
-          type: object
-          nullable: true
-          allOf:
+          oneOf:
             - { $ref: '#/components/schemas/TripStop' }
+            - { $ref: '#/components/schemas/NullValue' }
         loadNote: { type: string, nullable: true }
         distanceKm: { type: number }
         durationMinutes: { type: integer }
@@ -1457,10 +1456,9 @@ components:
               nullable: true
               description: For the driver from acceptance until the trip ends, and for administrators
         driver:
-          type: object
-          nullable: true
-          allOf:
+          oneOf:
             - { $ref: '#/components/schemas/TripDriver' }
+            - { $ref: '#/components/schemas/NullValue' }
         notifiedDrivers:
           type: array
           items: { $ref: '#/components/schemas/NotifiedDriver' }
@@ -1481,10 +1479,9 @@ components:
         verified: { type: boolean }
         completedTripCount: { type: integer }
         location:
-          type: object
-          nullable: true
-          allOf:
+          oneOf:
             - { $ref: '#/components/schemas/DriverLocation' }
+            - { $ref: '#/components/schemas/NullValue' }
           description: Null once the trip ends
 
     NotifiedDriver:

@@ -25,6 +25,11 @@ CREATE TABLE trips (
   base_fare_egp numeric(7, 2) NOT NULL,
   per_km_egp numeric(7, 2) NOT NULL,
   fare_egp integer NOT NULL,
+  -- Copied from the settings, like the prices, so that a change applies to later orders only.
+  radius_km double precision NOT NULL,
+  max_drivers integer NOT NULL,
+  -- The drivers listed to the customer while searching. Stored, so that a change raises version.
+  notified_driver_ids uuid[] NOT NULL DEFAULT '{}',
   cancel_reason text,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   expires_at timestamptz(3) NOT NULL,
@@ -39,11 +44,24 @@ CREATE UNIQUE INDEX trips_one_active_per_customer ON trips (customer_id)
 CREATE UNIQUE INDEX trips_one_active_per_driver ON trips (driver_id)
   WHERE status IN ('accepted', 'started');
 
+CREATE INDEX trips_by_time ON trips (created_at, id);
+CREATE INDEX trips_by_customer ON trips (customer_id, created_at, id);
+CREATE INDEX trips_by_driver ON trips (driver_id, created_at, id) WHERE driver_id IS NOT NULL;
+CREATE INDEX trips_active_by_time ON trips (created_at, id)
+  WHERE status IN ('searching', 'accepted', 'started');
+CREATE INDEX trips_completed_by_driver ON trips (driver_id, completed_at) INCLUDE (fare_egp)
+  WHERE status = 'completed';
+CREATE INDEX trips_completed_by_time ON trips (completed_at) WHERE status = 'completed';
+CREATE INDEX trips_expired_by_time ON trips (cancelled_at) WHERE status = 'expired';
+
 CREATE TABLE trip_offers (
   trip_id uuid NOT NULL REFERENCES trips,
   driver_id uuid NOT NULL REFERENCES users,
   response text NOT NULL DEFAULT 'pending'
     CHECK (response IN ('pending', 'accepted', 'rejected', 'missed')),
+  close_reason text CHECK (close_reason IN (
+    'accepted', 'rejected', 'taken', 'cancelled', 'expired', 'unavailable'
+  )),
   pickup_distance_meters integer NOT NULL,
   sent_at timestamptz(3) NOT NULL DEFAULT now(),
   expires_at timestamptz(3) NOT NULL,
@@ -52,3 +70,4 @@ CREATE TABLE trip_offers (
 
 CREATE UNIQUE INDEX trip_offers_one_accepted_per_trip ON trip_offers (trip_id)
   WHERE response = 'accepted';
+CREATE INDEX trip_offers_by_driver ON trip_offers (driver_id, response, close_reason);

@@ -1,0 +1,1 @@
+export const CAIRO_TIME_ZONE = 'Africa/Cairo';

@@ -1,0 +1,35 @@
+import { SELECT_ASSIGNED_TRIP_ID } from '../dispatch/driverEligibility.js';
+import { IS_OFFER_OPEN } from '../dispatch/tripOfferQueries.js';
+
+/** Returns false, and changes nothing, when the driver is not approved. */
+export async function markDriverAvailable(transaction, driverId, { lat, lng }) {
+  const profile = await transaction.queryRow(
+    `UPDATE driver_profiles
+     SET available = true, last_lat = $2, last_lng = $3, last_heading = NULL, last_seen_at = now()
+     WHERE user_id = $1 AND verification = 'approved' RETURNING user_id`,
+    [driverId, lat, lng],
+  );
+  return profile !== undefined;
+}
+
+export async function markDriverUnavailable(transaction, driverId) {
+  await transaction.queryRows(
+    'UPDATE driver_profiles SET available = false WHERE user_id = $1 AND available',
+    [driverId],
+  );
+}
+
+/**
+ * Stores the position of a driver who is available or on a trip; otherwise returns undefined.
+ *
+ * @returns {Promise<{ assignedTripId: string | null, hasOpenOffers: boolean } | undefined>}
+ */
+export function updateDriverPosition(queryable, driverId, { lat, lng, heading = null }) {
+  return queryable.queryRow(
+    `UPDATE driver_profiles SET last_lat = $2, last_lng = $3, last_heading = $4, last_seen_at = now()
+     WHERE user_id = $1 AND (available OR (${SELECT_ASSIGNED_TRIP_ID}) IS NOT NULL)
+     RETURNING (${SELECT_ASSIGNED_TRIP_ID}) AS assigned_trip_id,
+       EXISTS (SELECT FROM trip_offers WHERE driver_id = $1 AND ${IS_OFFER_OPEN}) AS has_open_offers`,
+    [driverId, lat, lng, heading],
+  );
+}

@@ -1,3 +1,4 @@
+import { createFeature } from '../../src/map/import/createFeature.js';
 import { COASTLINE, GARDENS, LAKES, SEA_CORNERS } from './areas.js';
 import { MAIN_ROADS, ROUNDABOUTS } from './mainRoads.js';
 import { findFaces, insertJunctions, removeSegments, selectConnectedRoads } from './network.js';
@@ -89,12 +90,8 @@ function unprojectPath(points) {
     .filter((coordinate, index, all) => coordinate.join() !== all[index - 1]?.join());
 }
 
-function createFeature(properties, type, coordinates) {
-  return { type: 'Feature', properties, geometry: { type, coordinates } };
-}
-
 function createAreaFeatures(kind, rings) {
-  return rings.map((ring) => createFeature({ kind }, 'Polygon', [unprojectPath(ring)]));
+  return rings.map((ring) => createFeature('Polygon', [unprojectPath(ring)], { kind }));
 }
 
 /** Returns the starter map's credit and GeoJSON features. Every call gives the same result. */
@@ -121,11 +118,11 @@ export function buildStarterMap() {
     credit: CREDIT,
     roads: roads
       .map(({ properties, points }) =>
-        createFeature(properties, 'LineString', unprojectPath(points)),
+        createFeature('LineString', unprojectPath(points), properties),
       )
       .filter(({ geometry }) => geometry.coordinates.length > 1),
     places: [...settlements, ...landmarks].map(({ properties, point }) =>
-      createFeature(properties, 'Point', unprojectPoint(point)),
+      createFeature('Point', unprojectPoint(point), properties),
     ),
     areas: [
       // dev/previewMapRoutes.js reads the first area as the sea.

@@ -80,8 +80,7 @@ function drawStreetNames({ context, viewport, reserveBoxes }, roads) {
 
 function createPinBox(tip) {
   const { width, height, anchor } = MARKERS.pickup;
-  const heightAboveTip = height * anchor.y;
-  return createBox(tip.subtract([0, heightAboveTip / 2]), width, heightAboveTip);
+  return createBox(tip.add([0, (0.5 - anchor.y) * height]), width, height);
 }
 
 /** Draws district, landmark and street names that overlap no other name, pin or the route. */

@@ -5,10 +5,10 @@ const WIDTH_FACTOR_PER_ZOOM = 1.68;
 
 // `width` is in pixels at STREET_ZOOM.
 const SERVICE_ROAD = { width: 2.6, minZoom: 14.5, minLabelZoom: 18 };
-const LOCAL_ROAD = { width: 4.6, minZoom: 12.3, minLabelZoom: 17 };
+const LOCAL_ROAD = { width: 4.2, minZoom: 12.3, minLabelZoom: 17 };
 const TERTIARY_ROAD = { width: 8, minZoom: 10.5, minLabelZoom: 16, hasCasing: true };
-const SECONDARY_ROAD = { width: 13, minZoom: 0, minLabelZoom: 15, hasCasing: true };
-const PRIMARY_ROAD = { width: 16, minZoom: 0, minLabelZoom: 15, hasCasing: true };
+const SECONDARY_ROAD = { width: 12, minZoom: 0, minLabelZoom: 15, hasCasing: true };
+const PRIMARY_ROAD = { width: 14, minZoom: 0, minLabelZoom: 15, hasCasing: true };
 
 /** In drawing order, from the bottom. */
 export const ROAD_STYLES = [SERVICE_ROAD, LOCAL_ROAD, TERTIARY_ROAD, SECONDARY_ROAD, PRIMARY_ROAD];

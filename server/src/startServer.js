@@ -3,7 +3,12 @@ import { createServer } from 'node:http';
 import { createSessionTokens } from './auth/sessionTokens.js';
 import { createDatabase, createPool } from './db/database.js';
 import { createApp } from './http/createApp.js';
+import { createRequestLimits } from './http/requestLimits.js';
 import { createRealtimeServer } from './realtime/realtimeServer.js';
+
+// Longer than the 60 s for which reverse proxies reuse an idle connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const DRAIN_INTERVAL_MS = 50;
 
 /**
  * The dependencies that routes, services and jobs receive as their `context` argument.
@@ -14,6 +19,7 @@ import { createRealtimeServer } from './realtime/realtimeServer.js';
  * @property {ReturnType<typeof createDatabase>} database
  * @property {Awaited<ReturnType<import('./map/loadMap.js').loadMap>>} cityMap
  * @property {Awaited<ReturnType<typeof createSessionTokens>>} sessionTokens
+ * @property {ReturnType<typeof createRequestLimits>} requestLimits
  * @property {ReturnType<typeof createRealtimeServer>} realtime
  * @property {{ send: (phone: string, code: string) => Promise<void> }} otpSender
  * @property {{ send: Function, registerToken: Function }} pushGateway
@@ -36,7 +42,8 @@ export async function startServer({
     createPool({ databaseUrl: config.databaseUrl, poolSize: config.databasePoolSize, logger }),
   );
   const sessionTokens = await createSessionTokens(config.sessionSecret);
-  const realtime = createRealtimeServer({ config, database, sessionTokens, logger });
+  const requestLimits = createRequestLimits(config);
+  const realtime = createRealtimeServer({ config, database, requestLimits, sessionTokens, logger });
   const pushGateway = createPushGateway({ database, realtime, logger });
   /** @type {Context} */
   const context = {
@@ -45,18 +52,24 @@ export async function startServer({
     database,
     cityMap,
     sessionTokens,
+    requestLimits,
     realtime,
     otpSender,
     pushGateway,
   };
 
-  const httpServer = createServer(createApp(context, { middleware, validateResponses }));
+  const app = createApp(context, { middleware, validateResponses });
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   realtime.attach(httpServer);
   httpServer.listen(config.port, config.host);
   await once(httpServer, 'listening');
 
+  /** Stops accepting connections, and resolves once the requests in flight are answered. */
   async function stop() {
+    // A closing server would keep a connection open after answering its last request.
+    const drainTimer = setInterval(() => httpServer.closeIdleConnections(), DRAIN_INTERVAL_MS);
     await realtime.close();
+    clearInterval(drainTimer);
     await database.close();
   }
 

@@ -31,8 +31,9 @@ function assertSessionValid(user, sessionId) {
 }
 
 /** @returns {Promise<Caller>} */
-export async function authenticateToken({ database, sessionTokens }, token) {
+export async function authenticateToken({ database, requestLimits, sessionTokens }, token) {
   const { userId, sessionId } = await sessionTokens.verifyToken(token);
+  await requestLimits.countUserRequest(userId);
   const caller = await database.queryRow(SELECT_CALLER, [userId]);
   assertSessionValid(caller, sessionId);
   return caller;
@@ -53,10 +54,15 @@ export async function lockCaller(transaction, caller) {
   return lockedCaller;
 }
 
-/** Sets `request.caller` on every path that is not public. */
+/**
+ * Sets `request.caller` on every path that is not public. Only public requests count against their
+ * address, since many subscribers share one.
+ */
 export function createAuthenticator(context) {
   return async (request, _response, next) => {
-    if (!PUBLIC_PATHS.has(request.path)) {
+    if (PUBLIC_PATHS.has(request.path)) {
+      await context.requestLimits.countAddressRequest(request.ip);
+    } else {
       const token = /^Bearer (.+)$/i.exec(request.headers.authorization)?.[1];
       request.caller = await authenticateToken(context, token);
     }

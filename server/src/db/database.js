@@ -1,10 +1,15 @@
 import pg from 'pg';
+import { isDatabaseUnavailableError } from './connectionErrors.js';
 
 const CONNECTION_TIMEOUT_MS = 2_000;
-const QUERY_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 5_000;
+// Frees the locks of a server process that vanished without closing its connections.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /**
- * What the database and a transaction both offer. Column names arrive in camelCase.
+ * What the database and a transaction both offer. Column names arrive in camelCase. `sql` is one
+ * statement, prepared once per connection, so anything that varies belongs in `values`.
  *
  * @typedef {object} Queryable
  * @property {(sql: string, values?: unknown[]) => Promise<object[]>} queryRows
@@ -23,10 +28,22 @@ function convertToCamelCase(columnName) {
   return columnName.replace(/_([a-z])/g, (_match, letter) => letter.toUpperCase());
 }
 
+const statementNames = new Map();
+
+function getStatementName(sql) {
+  if (!statementNames.has(sql)) statementNames.set(sql, `statement_${statementNames.size}`);
+  return statementNames.get(sql);
+}
+
 /** @returns {Queryable} */
 function createQueryable(client) {
   async function queryRows(sql, values) {
-    const result = await client.query({ text: sql, values, rowMode: 'array' });
+    const result = await client.query({
+      name: getStatementName(sql),
+      text: sql,
+      values,
+      rowMode: 'array',
+    });
     const keys = result.fields.map((field) => convertToCamelCase(field.name));
     return result.rows.map((row) =>
       Object.fromEntries(keys.map((key, index) => [key, row[index]])),
@@ -48,6 +65,9 @@ export function createPool({ databaseUrl, poolSize, logger }) {
     types: typeParsers,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // An 'error' event with no listener ends the process. The pool reports its idle clients only.
   const logConnectionError = (error) => logger.warn({ err: error }, 'Database connection lost');
@@ -77,7 +97,8 @@ export function createDatabase(pool) {
       await client.query('COMMIT');
     } catch (error) {
       // Releasing with an error discards the connection, which also rolls back.
-      await client.query('ROLLBACK').then(() => client.release(), client.release);
+      if (isDatabaseUnavailableError(error)) client.release(error);
+      else await client.query('ROLLBACK').then(() => client.release(), client.release);
       throw error;
     }
     client.release();

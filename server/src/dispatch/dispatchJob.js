@@ -41,7 +41,6 @@ async function processTrips(context, condition, processTrip) {
   const { database, logger } = context;
   const candidates = await database.queryRows(
     `SELECT id FROM trips WHERE ${condition} ORDER BY created_at`,
-    [],
   );
   for (const { id } of candidates) {
     try {

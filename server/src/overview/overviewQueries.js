@@ -19,6 +19,5 @@ export function getOverview(queryable) {
        count(*) AS deletion_request_count,
        min(deletion_requested_at) + interval '${DELETION_DEADLINE_DAYS} days' AS next_deletion_due_at
      FROM users WHERE deletion_requested_at IS NOT NULL AND deleted_at IS NULL`,
-    [],
   );
 }

@@ -1,46 +1,62 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { authenticateToken } from '../auth/authentication.js';
-import { createPool } from '../db/database.js';
 import { convertToApiError } from '../http/errorHandler.js';
+import { createAdapterConnections } from './adapterConnections.js';
 
 // Clients send nothing but the handshake.
 const MAX_CLIENT_MESSAGE_BYTES = 4_096;
-// One connection listens. The other publishes, so events leave in the order of their emission.
-const ADAPTER_POOL_SIZE = 2;
 
-export function createRealtimeServer({ config, database, sessionTokens, logger }) {
-  const pool = createPool({ databaseUrl: config.databaseUrl, poolSize: ADAPTER_POOL_SIZE, logger });
+/** Each socket joins the room named by its user's id. */
+export function createRealtimeServer(dependencies) {
+  const { config, logger } = dependencies;
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
-    adapter: createAdapter(pool, {
+  });
+  const connections = createAdapterConnections({
+    databaseUrl: config.databaseUrl,
+    logger,
+    // A client whose transport closes connects again, and then re-reads what it missed.
+    onListenerRestored: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
+  });
+  io.adapter(
+    createAdapter(connections, {
       errorHandler: (error) => logger.warn({ err: error }, 'Socket.IO adapter query failed'),
     }),
-  });
+  );
 
   io.use(async (socket, next) => {
     try {
-      const { token } = socket.handshake.auth;
-      socket.data.caller = await authenticateToken({ database, sessionTokens }, token);
+      const caller = await authenticateToken(dependencies, socket.handshake.auth.token);
+      socket.data.userId = caller.id;
       next();
     } catch (error) {
       const { status, code } = convertToApiError(error);
+      if (status === 401 || status === 403) return next(new Error(code));
       if (status >= 500) logger.error({ err: error }, 'Socket handshake failed');
-      next(new Error(code));
+      // The failure is temporary. A client retries after a closed transport, but not a refusal.
+      socket.conn.close();
     }
   });
-  io.on('connection', (socket) => socket.join(socket.data.caller.id));
+  io.on('connection', (socket) => socket.join(socket.data.userId));
+
+  function emitToUser(userId, eventName, payload) {
+    // The adapter would make this process's sockets wait for its NOTIFY to the other processes.
+    const localSocketIds = [...(io.sockets.adapter.rooms.get(userId) ?? [])];
+    io.local.to(userId).emit(eventName, payload);
+    io.to(userId).except(localSocketIds).emit(eventName, payload);
+  }
 
   return {
     attach: (httpServer) => io.attach(httpServer),
-    emitToUser: (userId, eventName, payload) => io.to(userId).emit(eventName, payload),
+    emitToUser,
     disconnectUser: (userId) => io.in(userId).disconnectSockets(true),
     /** Closes the sockets and the attached HTTP server, after its requests in flight. */
     async close() {
       await io.close();
-      await pool.end();
+      await connections.close();
     },
   };
 }

@@ -1,10 +1,10 @@
 /** Empties every table and restores the default settings. */
 export async function resetDatabase(database) {
-  const { tableNames } = await database.queryRow(`
-    SELECT string_agg(quote_ident(tablename), ', ') AS table_names
-    FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`);
-  await database.runTransaction(async (transaction) => {
-    await transaction.queryRows(`TRUNCATE ${tableNames}`);
-    await transaction.queryRows('INSERT INTO settings DEFAULT VALUES');
-  });
+  const tables = await database.queryRows(`
+    SELECT quote_ident(tablename) AS name FROM pg_tables
+    WHERE schemaname = 'public' AND tablename <> 'migrations' ORDER BY name`);
+  // Foreign keys are checked at the end of the one statement. TRUNCATE is slower on small tables.
+  const deletions = tables.map(({ name }, index) => `deletion_${index} AS (DELETE FROM ${name})`);
+  await database.queryRows(`WITH ${deletions.join(', ')} SELECT`);
+  await database.queryRows('INSERT INTO settings DEFAULT VALUES');
 }

@@ -39,6 +39,8 @@ export function setUpTestServer() {
       DATABASE_URL: await createTestDatabase(),
       DATABASE_POOL_SIZE: '6',
       SESSION_SECRET: TEST_SESSION_SECRET,
+      USER_REQUESTS_PER_MINUTE: '100000',
+      ADDRESS_REQUESTS_PER_MINUTE: '100000',
       UPLOAD_DIRECTORY: await mkdtemp(join(tmpdir(), 'trosi-uploads-')),
     });
     const logger = createLogger('error');

@@ -11,7 +11,7 @@ const KNOWN_QUARTER_DISTANCE_RATIO = 3;
 const MIN_KNOWN_QUARTER_MENTIONS = 3;
 
 // A map gives an area no extent, so only its name shows that it is a few buildings.
-const ESTATE_NAME_KEY = /^(ال)?(مساكن|عمارات|ابراج|اسكان|بلوك)/;
+const ESTATE_NAME_KEY = /^(ال)?(مساكن|عمارات|ابراج|اسكان|بلوك|مشروع|شركه)/;
 
 function isEstate(area) {
   return ESTATE_NAME_KEY.test(area.nameKey);

@@ -34,7 +34,7 @@ export function selectBestCandidates(candidates, count) {
       selectionsByFeature.set(feature, { candidate, point });
     } else {
       const nearestPoint = findNearestPoint(
-        feature.segments,
+        feature.lines,
         origin ?? getBoundsCenter(feature.bounds),
       );
       enqueue(candidate, origin ? nearestPoint.distanceMeters : 0, nearestPoint);

@@ -1,11 +1,12 @@
+import { calculateBounds } from '../geometry.js';
 import {
-  calculateBounds,
   calculateBoundsDistanceMeters,
-  convertToPoint,
+  createLine,
   findNearestPoint,
+  getLineEnds,
 } from './featureGeometry.js';
-import { groupBy, memoize } from './collections.js';
-import { createNameKey, splitWords } from './tokenizer.js';
+import { groupBy } from './collections.js';
+import { createCachedWordSplitter, createNameKey } from './tokenizer.js';
 
 /**
  * One real street, area or landmark, however many GeoJSON features describe it.
@@ -17,7 +18,7 @@ import { createNameKey, splitWords } from './tokenizer.js';
  * @property {string} category
  * @property {number} importance From 0 to 1.
  * @property {number} nameImportance The highest importance among its namesakes.
- * @property {{ from: object, to: object }[]} segments A point is one segment of length zero.
+ * @property {import('./featureGeometry.js').Line[]} lines A point is one line of length zero.
  * @property {{ west: number, south: number, east: number, north: number }} bounds
  */
 
@@ -28,41 +29,42 @@ const DEFAULT_PLACE_IMPORTANCE = 0.2;
 // The widest gap between parts of one feature. Bridges and squares interrupt a main road's name.
 const MAX_GAP_METERS = { mainRoad: 1000, sideStreet: 150, area: 2000, landmark: 100 };
 
-function parseRoad({ properties, geometry }) {
-  const points = geometry.coordinates.map(convertToPoint);
-  const segments = points.slice(1).map((to, index) => ({ from: points[index], to }));
-  const importance = ROAD_IMPORTANCE[properties.highway] ?? 0;
+function createPart({ name, aliases = [] }, coordinates, { category, importance, maxGapMeters }) {
+  const geometry = { coordinates };
   return {
-    name: properties.name,
-    aliases: properties.aliases ?? [],
-    category: 'street',
+    name,
+    aliases,
+    category,
     importance,
-    segments,
-    bounds: calculateBounds(segments),
-    maxGapMeters: importance > 0 ? MAX_GAP_METERS.mainRoad : MAX_GAP_METERS.sideStreet,
+    maxGapMeters,
+    geometry,
+    line: createLine(geometry),
   };
 }
 
-function parsePlace({ properties, geometry }) {
-  const point = convertToPoint(geometry.coordinates);
-  const segments = [{ from: point, to: point }];
-  return {
-    name: properties.name,
-    aliases: properties.aliases ?? [],
-    category: properties.category,
-    importance: CATEGORY_IMPORTANCE[properties.category] ?? DEFAULT_PLACE_IMPORTANCE,
-    segments,
-    bounds: calculateBounds(segments),
-    maxGapMeters: properties.category === 'area' ? MAX_GAP_METERS.area : MAX_GAP_METERS.landmark,
-  };
+function parseRoad({ properties, geometry }) {
+  const importance = ROAD_IMPORTANCE[properties.highway] ?? 0;
+  const maxGapMeters = importance > 0 ? MAX_GAP_METERS.mainRoad : MAX_GAP_METERS.sideStreet;
+  return createPart(properties, geometry.coordinates, {
+    category: 'street',
+    importance,
+    maxGapMeters,
+  });
+}
+
+function parsePlace({ properties, geometry: { coordinates } }) {
+  const { category } = properties;
+  const importance = CATEGORY_IMPORTANCE[category] ?? DEFAULT_PLACE_IMPORTANCE;
+  const maxGapMeters = category === 'area' ? MAX_GAP_METERS.area : MAX_GAP_METERS.landmark;
+  return createPart(properties, [coordinates, coordinates], { category, importance, maxGapMeters });
 }
 
 function hasEndNear(part, otherPart) {
   const maxGapMeters = Math.min(part.maxGapMeters, otherPart.maxGapMeters);
-  return [part.segments[0].from, part.segments.at(-1).to].some(
+  return getLineEnds(part.line).some(
     (end) =>
-      calculateBoundsDistanceMeters(otherPart.bounds, end) <= maxGapMeters &&
-      findNearestPoint(otherPart.segments, end).distanceMeters <= maxGapMeters,
+      calculateBoundsDistanceMeters(otherPart.line.bounds, end) <= maxGapMeters &&
+      findNearestPoint([otherPart.line], end).distanceMeters <= maxGapMeters,
   );
 }
 
@@ -89,7 +91,7 @@ function clusterParts(parts) {
 
 function mergeParts(parts, nameKey, nameImportance) {
   const [{ name, category, importance }] = parts.toSorted((a, b) => b.importance - a.importance);
-  const segments = parts.flatMap((part) => part.segments);
+  const lines = parts.map((part) => part.line);
   const aliases = [...new Set(parts.flatMap((part) => part.aliases))];
   return {
     name,
@@ -98,14 +100,14 @@ function mergeParts(parts, nameKey, nameImportance) {
     category,
     importance,
     nameImportance,
-    segments,
-    bounds: calculateBounds(segments),
+    lines,
+    bounds: calculateBounds(parts),
   };
 }
 
 function mergeNamesakes(parts) {
-  const getNameKey = memoize((name) => createNameKey(splitWords(name)));
-  const partsByNameKey = groupBy(parts, (part) => getNameKey(part.name));
+  const getWords = createCachedWordSplitter();
+  const partsByNameKey = groupBy(parts, (part) => createNameKey(getWords(part.name)));
   return [...partsByNameKey].flatMap(([nameKey, namesakes]) => {
     const nameImportance = Math.max(...namesakes.map((part) => part.importance));
     return clusterParts(namesakes).map((cluster) => mergeParts(cluster, nameKey, nameImportance));

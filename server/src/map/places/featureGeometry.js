@@ -1,22 +1,27 @@
-import { calculateDistanceMeters, convertToRadians } from '../geometry.js';
+import { calculateBounds, calculateDistanceMeters, convertToRadians } from '../geometry.js';
 
 function clamp(value, minimum, maximum) {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-export function convertToPoint([lng, lat]) {
-  return { lat, lng };
+/**
+ * @typedef {object} Line
+ * @property {number[]} positions `[lng, lat, lng, lat, ...]`, a fraction of GeoJSON's memory.
+ * @property {{ west: number, south: number, east: number, north: number }} bounds
+ */
+
+/** @returns {Line} */
+export function createLine(geometry) {
+  const positions = [];
+  for (const [lng, lat] of geometry.coordinates) positions.push(lng, lat);
+  return { positions, bounds: calculateBounds([{ geometry }]) };
 }
 
-export function calculateBounds(segments) {
-  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
-  for (const { from, to } of segments) {
-    bounds.west = Math.min(bounds.west, from.lng, to.lng);
-    bounds.south = Math.min(bounds.south, from.lat, to.lat);
-    bounds.east = Math.max(bounds.east, from.lng, to.lng);
-    bounds.north = Math.max(bounds.north, from.lat, to.lat);
-  }
-  return bounds;
+export function getLineEnds({ positions }) {
+  return [
+    { lat: positions[1], lng: positions[0] },
+    { lat: positions.at(-1), lng: positions.at(-2) },
+  ];
 }
 
 export function getBoundsCenter({ west, south, east, north }) {
@@ -29,29 +34,34 @@ export function calculateBoundsDistanceMeters({ west, south, east, north }, poin
   return calculateDistanceMeters(point, nearestPoint);
 }
 
-/** Returns the point of `segments` that is nearest to `point`, as `{ lat, lng, distanceMeters }`. */
-export function findNearestPoint(segments, point) {
+/** Returns the point of `lines` that is nearest to `point`, as `{ lat, lng, distanceMeters }`. */
+export function findNearestPoint(lines, point) {
+  // A plane with `point` as its origin, in degrees of latitude.
   const lngScale = Math.cos(convertToRadians(point.lat));
-  let nearestPoint;
-  let minimumSquaredDistance = Infinity;
-  for (const { from, to } of segments) {
-    const segmentX = (to.lng - from.lng) * lngScale;
-    const segmentY = to.lat - from.lat;
-    const pointX = (point.lng - from.lng) * lngScale;
-    const pointY = point.lat - from.lat;
-    const squaredLength = segmentX ** 2 + segmentY ** 2;
-    const dotProduct = pointX * segmentX + pointY * segmentY;
-    const fraction = squaredLength === 0 ? 0 : clamp(dotProduct / squaredLength, 0, 1);
-    const squaredDistance =
-      (pointX - fraction * segmentX) ** 2 + (pointY - fraction * segmentY) ** 2;
-    if (squaredDistance < minimumSquaredDistance) {
-      minimumSquaredDistance = squaredDistance;
-      nearestPoint = {
-        lat: from.lat + fraction * (to.lat - from.lat),
-        lng: from.lng + fraction * (to.lng - from.lng),
-      };
+  const nearest = { lat: NaN, lng: NaN };
+  let minSquaredDistance = Infinity;
+  for (const { positions } of lines) {
+    for (let index = 0; index < positions.length - 2; index += 2) {
+      const startX = (positions[index] - point.lng) * lngScale;
+      const startY = positions[index + 1] - point.lat;
+      const deltaX = (positions[index + 2] - positions[index]) * lngScale;
+      const deltaY = positions[index + 3] - positions[index + 1];
+      const squaredLength = deltaX * deltaX + deltaY * deltaY;
+      const dotProduct = -startX * deltaX - startY * deltaY;
+      const fraction = squaredLength === 0 ? 0 : clamp(dotProduct / squaredLength, 0, 1);
+      const x = startX + fraction * deltaX;
+      const y = startY + fraction * deltaY;
+      const squaredDistance = x * x + y * y;
+      if (squaredDistance < minSquaredDistance) {
+        minSquaredDistance = squaredDistance;
+        nearest.lat = positions[index + 1] + fraction * deltaY;
+        nearest.lng = positions[index] + (fraction * deltaX) / lngScale;
+      }
     }
   }
-  const { lat, lng } = nearestPoint;
-  return { lat, lng, distanceMeters: calculateDistanceMeters(point, nearestPoint) };
+  return {
+    lat: nearest.lat,
+    lng: nearest.lng,
+    distanceMeters: calculateDistanceMeters(point, nearest),
+  };
 }

@@ -1,8 +1,5 @@
 import { COSTS } from './rankingCosts.js';
-import { findWordRanges, listTokens, splitWords } from './tokenizer.js';
-
-// A name that needs both a typo and another type word is almost never the one that was meant.
-const FULL_MATCH_COST_LIMIT = COSTS.typo + COSTS.unmatchedQueryWord.type;
+import { findWordRanges, listNameTokens, splitWords } from './tokenizer.js';
 
 /** Pairs query words with name words, cheapest pair first, using each word at most once. */
 function alignWords(query, nameTokens) {
@@ -24,19 +21,17 @@ function alignWords(query, nameTokens) {
   return alignment;
 }
 
-function isSpecific(word) {
-  return word.kind === 'specific';
-}
-
 function measureUnmatchedWords(words, matchedMask, costs) {
   let specificCount = 0;
+  let typeCount = 0;
   let cost = 0;
   words.forEach((word, index) => {
     if (matchedMask & (1 << index)) return;
-    if (isSpecific(word)) specificCount += 1;
+    if (word.kind === 'specific') specificCount += 1;
+    if (word.kind === 'type') typeCount += 1;
     cost += costs[word.kind];
   });
-  return { specificCount, cost };
+  return { specificCount, typeCount, cost };
 }
 
 /** A query such as "صيدلية" asks for the nearest of a type, whatever the rest of its name. */
@@ -45,7 +40,8 @@ export function isTypeQuery(query) {
 }
 
 function calculateNameCost(query, name, matchedMask) {
-  if (isTypeQuery(query)) return 0;
+  const isFirstWordMatched = (matchedMask & 1) === 1;
+  if (isTypeQuery(query) && isFirstWordMatched) return 0;
   const { cost, specificCount } = measureUnmatchedWords(
     name.words,
     matchedMask,
@@ -55,10 +51,11 @@ function calculateNameCost(query, name, matchedMask) {
   return baseCost + Math.min(cost, COSTS.maxUnmatchedNameWords);
 }
 
-function matchName(query, name) {
+/** Compares `query` with one indexed name. `cost` ranks it; the other fields say what differs. */
+export function matchName(query, name) {
   if (name.key === query.key || name.synonymKey === query.synonymKey) {
     const cost = name.key === query.key ? 0 : COSTS.synonym;
-    return { name, cost, queryCost: cost, missingWordCount: 0 };
+    return { name, cost, spellingCost: cost, missingWordCount: 0, isTypeMissing: false };
   }
   const alignment = alignWords(query, name.tokens);
   const unmatched = measureUnmatchedWords(
@@ -66,42 +63,13 @@ function matchName(query, name) {
     alignment.queryMask,
     COSTS.unmatchedQueryWord,
   );
-  const queryCost = alignment.cost + unmatched.cost;
-  const cost = queryCost + calculateNameCost(query, name, alignment.nameMask);
-  return { name, cost, queryCost, missingWordCount: unmatched.specificCount };
-}
-
-/** Returns the postings of each word that a name must contain, the rarest word first. */
-function listRequiredPostings(query) {
-  const hasSpecificWord = query.words.some(isSpecific);
-  const countNames = (postings) => postings.reduce((count, { names }) => count + names.length, 0);
-  return query.words
-    .map((_, index) => query.postings.filter(({ wordMask }) => wordMask & (1 << index)))
-    .filter((_, index) => !hasSpecificWord || isSpecific(query.words[index]))
-    .sort((a, b) => countNames(a) - countNames(b));
-}
-
-function matchPostings(query, postings) {
-  const candidates = new Set();
-  for (const { names } of postings) names.forEach((name) => candidates.add(name));
-  return Array.from(candidates, (name) => matchName(query, name));
-}
-
-/** Returns `{ name, cost }` for each indexed name that has every specific word of `query`. */
-export function findFullMatches(query) {
-  const [postings] = listRequiredPostings(query);
-  return matchPostings(query, postings).filter((match) => match.queryCost < FULL_MATCH_COST_LIMIT);
-}
-
-/** Returns `{ name, cost }` for each indexed name that has at least half of the specific words. */
-export function findPartialMatches(query) {
-  const postingsByWord = listRequiredPostings(query);
-  const maxMissingWordCount = Math.floor(postingsByWord.length / 2);
-  // A name that lacks at most n words has one of the n + 1 rarest.
-  const postings = postingsByWord.slice(0, maxMissingWordCount + 1).flat();
-  return matchPostings(query, postings).filter(
-    (match) => match.missingWordCount <= maxMissingWordCount,
-  );
+  return {
+    name,
+    cost: alignment.cost + unmatched.cost + calculateNameCost(query, name, alignment.nameMask),
+    spellingCost: alignment.cost,
+    missingWordCount: unmatched.specificCount,
+    isTypeMissing: unmatched.typeCount > 0,
+  };
 }
 
 /**
@@ -111,7 +79,7 @@ export function findPartialMatches(query) {
 export function findMatchRanges(query, text) {
   const words = splitWords(text);
   const wordRanges = findWordRanges(text);
-  const { nameMask } = alignWords(query, listTokens(words));
+  const { nameMask } = alignWords(query, listNameTokens(words));
   const isMatched = words.map((_, index) => Boolean(nameMask & (1 << index)));
   const ranges = [];
   wordRanges.forEach((range, index) => {

@@ -2,38 +2,44 @@ import { calculateDistanceMeters } from '../geometry.js';
 import { selectBestCandidates } from './candidateRanking.js';
 import { calculateBoundsDistanceMeters } from './featureGeometry.js';
 import { createNameIndex } from './nameIndex.js';
-import {
-  findFullMatches,
-  findMatchRanges,
-  findPartialMatches,
-  isTypeQuery,
-} from './nameMatching.js';
+import { findFullMatches, findPartialMatches } from './nameLookup.js';
+import { findMatchRanges, isTypeQuery } from './nameMatching.js';
 import { expandQuery } from './queryExpansion.js';
 import { createAreaQualifierParser, parseQuery } from './queryParser.js';
 import { COSTS } from './rankingCosts.js';
 import { hasArabicLetter } from './tokenizer.js';
 
 const MAX_RESULT_COUNT = 10;
+const NEARBY_NAME_COUNT = 500;
 const AREA_RADIUS_METERS = 1500;
+
+function getImportance(query, feature, origin) {
+  if (!origin) return feature.importance;
+  // Namesakes share one importance, so that distance alone orders them.
+  return isTypeQuery(query) ? 0 : feature.nameImportance;
+}
 
 function listCandidates(query, matches, origin) {
   const candidates = [];
   for (const { name, cost } of matches) {
+    const nameCost = name.isAlias ? cost + COSTS.alias : cost;
     for (const feature of name.features) {
-      const alias = feature.aliases.includes(name.text) ? name.text : undefined;
-      // With an origin, namesakes share one importance, so that distance alone orders them.
-      const importance = origin ? feature.nameImportance : feature.importance;
-      const featureCost =
-        (alias ? COSTS.alias : 0) - (isTypeQuery(query) && origin ? 0 : importance);
-      candidates.push({ feature, alias, origin, cost: cost + featureCost });
+      candidates.push({
+        feature,
+        name,
+        origin,
+        cost: nameCost - getImportance(query, feature, origin),
+      });
     }
   }
   return candidates;
 }
 
 /** Shows a matched Arabic alias, since people often know a street only by its former name. */
-function formatResultName({ feature, alias }) {
-  return alias && hasArabicLetter(alias) ? `${feature.name} (${alias})` : feature.name;
+function formatResultName({ feature, name }) {
+  return name.isAlias && hasArabicLetter(name.text)
+    ? `${feature.name} (${name.text})`
+    : feature.name;
 }
 
 /**
@@ -41,24 +47,26 @@ function formatResultName({ feature, alias }) {
  * @param {(feature: object, point: object) => string} describeFeature Gives a result's address.
  */
 export function createPlaceSearch(features, describeFeature) {
-  const nameIndex = createNameIndex(features);
+  const { namesByTerm, findNearbyNames } = createNameIndex(features);
   const parseAreaQualifiers = createAreaQualifierParser(
     features.filter((feature) => feature.category === 'area'),
   );
 
   function findCandidatesInArea({ nameWords, areaCenter }) {
-    const query = expandQuery(nameIndex, nameWords);
+    const query = expandQuery(namesByTerm, nameWords);
+    // An area can be far from the center of the city or district that qualifies it.
+    const isInArea = (feature) =>
+      (feature.category === 'area' && feature.nameKey === query.key) ||
+      calculateBoundsDistanceMeters(feature.bounds, areaCenter) <= AREA_RADIUS_METERS;
     return listCandidates(query, findFullMatches(query), areaCenter)
-      .filter(
-        ({ feature }) =>
-          calculateBoundsDistanceMeters(feature.bounds, areaCenter) <= AREA_RADIUS_METERS,
-      )
+      .filter((candidate) => isInArea(candidate.feature))
       .map((candidate) => ({ ...candidate, cost: candidate.cost + COSTS.areaQualifier }));
   }
 
   function findCandidates(query, near) {
+    const getNearbyNames = near && (() => findNearbyNames(near, NEARBY_NAME_COUNT));
     const candidates = [
-      ...listCandidates(query, findFullMatches(query), near),
+      ...listCandidates(query, findFullMatches(query, getNearbyNames), near),
       ...parseAreaQualifiers(query.words).flatMap(findCandidatesInArea),
     ];
     return candidates.length > 0
@@ -67,10 +75,10 @@ export function createPlaceSearch(features, describeFeature) {
   }
 
   return function searchPlaces(text, near) {
-    const words = parseQuery(text);
+    const words = parseQuery(namesByTerm, text);
     if (words.length === 0) return [];
 
-    const query = expandQuery(nameIndex, words);
+    const query = expandQuery(namesByTerm, words);
     const selections = selectBestCandidates(findCandidates(query, near), MAX_RESULT_COUNT);
     return selections.map(({ candidate, point }) => {
       const name = formatResultName(candidate);

@@ -1,6 +1,6 @@
 import { appendToGroup } from './collections.js';
 import { COSTS } from './rankingCosts.js';
-import { createNameKey, createSynonymKey, listTokens } from './tokenizer.js';
+import { createNameKey, createSynonymKey, listQueryTokens } from './tokenizer.js';
 import { getSynonyms } from './vocabulary.js';
 
 /**
@@ -10,7 +10,8 @@ import { getSynonyms } from './vocabulary.js';
  * @property {import('./tokenizer.js').Word[]} words
  * @property {Map<string, { wordMask: number, cost: number }[]>} readingsByTerm For each term of
  *   the index, the query words that can stand for it.
- * @property {{ wordMask: number, names: object[] }[]} postings The names under those terms.
+ * @property {{ wordMask: number, isPrefix: boolean, names: object[] }[]} postings The names under
+ *   each of those terms.
  */
 
 const MIN_TYPO_TERM_LENGTH = 3;
@@ -24,17 +25,17 @@ function listTranspositions(term) {
   );
 }
 
-function allowsTypo({ term, isPair }, wordCount) {
+function allowsTypo({ term, form }, wordCount) {
   if (/^\d/.test(term)) return false;
-  if (isPair) return term.length >= MIN_TYPO_PAIR_LENGTH;
+  if (form === 'pair') return term.length >= MIN_TYPO_PAIR_LENGTH;
   // Other words confirm what a short word was meant to be.
   return term.length >= (wordCount > 1 ? MIN_TYPO_TERM_LENGTH - 1 : MIN_TYPO_TERM_LENGTH);
 }
 
-/** Returns `{ cost, names }` for each term of `nameIndex` that `token` can stand for. */
-function expandToken(nameIndex, token, wordCount) {
+/** Returns `{ cost, names }` for each term of `namesByTerm` that `token` can stand for. */
+function expandToken(namesByTerm, token, wordCount) {
   const expansions = new Map();
-  const addTerm = (term, cost, names = nameIndex.get(term)) => {
+  const addTerm = (term, cost, names = namesByTerm.get(term)) => {
     if (names && !expansions.has(term)) expansions.set(term, { cost, names });
   };
 
@@ -42,24 +43,28 @@ function expandToken(nameIndex, token, wordCount) {
   for (const synonym of getSynonyms(token.term)) addTerm(synonym, COSTS.synonym);
   const coversLastWord = token.wordMask >> (wordCount - 1) === 1;
   if (coversLastWord) {
-    for (const [term, names] of nameIndex.atPrefix(token.term)) addTerm(term, COSTS.prefix, names);
+    const cost = token.form === 'stem' ? COSTS.prefixWithoutArticle : COSTS.prefix;
+    for (const [term, names] of namesByTerm.atPrefix(token.term)) addTerm(term, cost, names);
   }
   if (allowsTypo(token, wordCount)) {
-    for (const [term, [names]] of nameIndex.fuzzyGet(token.term, 1))
-      addTerm(term, COSTS.typo, names);
-    for (const term of listTranspositions(token.term)) addTerm(term, COSTS.typo);
+    const similarTerms = [
+      ...namesByTerm.fuzzyGet(token.term, 1).keys(),
+      ...listTranspositions(token.term),
+    ];
+    for (const term of similarTerms) addTerm(term, COSTS.typo);
   }
   return expansions;
 }
 
 /** @returns {Query} */
-export function expandQuery(nameIndex, words) {
+export function expandQuery(namesByTerm, words) {
   const readingsByTerm = new Map();
   const postings = [];
-  for (const token of listTokens(words)) {
-    for (const [term, { cost, names }] of expandToken(nameIndex, token, words.length)) {
+  for (const token of listQueryTokens(words)) {
+    for (const [term, { cost, names }] of expandToken(namesByTerm, token, words.length)) {
       appendToGroup(readingsByTerm, term, { wordMask: token.wordMask, cost });
-      postings.push({ wordMask: token.wordMask, names });
+      const isPrefix = cost === COSTS.prefix || cost === COSTS.prefixWithoutArticle;
+      postings.push({ wordMask: token.wordMask, isPrefix, names });
     }
   }
   return {

@@ -1,10 +1,24 @@
 import { groupBy } from './collections.js';
 import { getBoundsCenter } from './featureGeometry.js';
 import { createSynonymKey, splitWords } from './tokenizer.js';
+import { CATEGORY_WORDS, findLeadingTypeWord } from './vocabulary.js';
+
+const MIN_SEPARATED_WORD_LENGTH = 3;
+
+/** Restores the space in "مسجدالنور", unless the word is a name or the start of one. */
+function separateTypeWord(namesByTerm, { text }) {
+  const typeWord = findLeadingTypeWord(text) ?? '';
+  const parts = [typeWord, text.slice(typeWord.length)];
+  const isJoined =
+    parts.every((part) => part.length >= MIN_SEPARATED_WORD_LENGTH) &&
+    namesByTerm.atPrefix(text).size === 0;
+  return isJoined ? parts.join(' ') : text;
+}
 
 /** Splits `text` into words, without the house number of "15 شارع فؤاد": a map has none. */
-export function parseQuery(text) {
-  const words = splitWords(text);
+export function parseQuery(namesByTerm, text) {
+  const spellings = splitWords(text).map((word) => separateTypeWord(namesByTerm, word));
+  const words = splitWords(spellings.join(' '));
   const hasHouseNumber = words.length > 2 && words[0].isNumber && words[1].kind === 'type';
   return hasHouseNumber ? words.slice(1) : words;
 }
@@ -18,7 +32,8 @@ export function createAreaQualifierParser(areas) {
 
   function matchArea(otherWords, areaWords) {
     const nameWords = otherWords.filter((word) => word.kind !== 'filler');
-    if (nameWords.length === 0) return [];
+    // "شارع سموحة" names one street, and does not ask for all the streets of the area.
+    if (nameWords.every((word) => word.canonicalStem === CATEGORY_WORDS.street)) return [];
     const matchedAreas = areasByKey.get(createSynonymKey(areaWords)) ?? [];
     return matchedAreas.map((area) => ({ nameWords, areaCenter: getBoundsCenter(area.bounds) }));
   }

@@ -7,6 +7,7 @@ export const COSTS = {
   synonym: 0.2,
   alias: 0.5,
   prefix: 1,
+  prefixWithoutArticle: 2,
   /** The same specific words, in another order or without the type word. */
   rewordedName: 2,
   /** The name has specific words that the query lacks. */

@@ -1,4 +1,5 @@
 import { normalizeArabic } from '../../text/normalizeArabic.js';
+import { memoize } from './collections.js';
 import { getSynonyms, getWordKind } from './vocabulary.js';
 
 /**
@@ -24,7 +25,7 @@ export function hasArabicLetter(text) {
 }
 
 /** @returns {Word} */
-export function parseWord(spelling) {
+function parseWord(spelling) {
   const text = normalizeArabic(spelling).replace(APOSTROPHES, '');
   const stem = text.replace(ARABIC_ARTICLE, '');
   const [canonicalStem] = getSynonyms(stem);
@@ -35,14 +36,20 @@ function isSearchable(word) {
   return word.text !== '' && !LATIN_ARTICLE.test(word.text);
 }
 
-/**
- * @param {string} text
- * @param {typeof parseWord} [parse] A memoized `parseWord`, for callers that split many texts.
- * @returns {Word[]}
- */
-export function splitWords(text, parse = parseWord) {
+function parseWords(text, parse) {
   const spellings = text.match(WORD_PATTERN) ?? [];
   return spellings.map(parse).filter(isSearchable).slice(0, MAX_WORD_COUNT);
+}
+
+/** @returns {Word[]} */
+export function splitWords(text) {
+  return parseWords(text, parseWord);
+}
+
+/** Returns a `splitWords` with an unbounded cache: for the names of a map, never for queries. */
+export function createCachedWordSplitter() {
+  const parseWordOnce = memoize(parseWord);
+  return memoize((text) => parseWords(text, parseWordOnce));
 }
 
 /** Returns the UTF-16 range of each word of `splitWords(text)`, at the same index. */
@@ -64,23 +71,37 @@ export function createSynonymKey(words) {
 }
 
 /**
- * Lists the terms under which `words` are indexed or looked up: each word with and without its
- * article, and each adjacent pair joined, which makes "عبد الناصر" and "عبدالناصر" share a term.
- *
- * @returns {{ term: string, wordMask: number, isPair: boolean }[]} Bit `i` of `wordMask` is set
- *   when the term covers `words[i]`.
+ * @typedef {object} Token
+ * @property {string} term
+ * @property {number} wordMask Bit `i` is set when the term covers word `i`.
+ * @property {'word' | 'stem' | 'pair'} form
  */
-export function listTokens(words) {
+
+// Joining adjacent words makes "عبد الناصر" and "عبدالناصر" share a term.
+function listTokens(words, isJoinable) {
   const tokens = [];
   words.forEach((word, index) => {
-    tokens.push({ term: word.stem, wordMask: 1 << index, isPair: false });
-    if (word.text !== word.stem) {
-      tokens.push({ term: word.text, wordMask: 1 << index, isPair: false });
-    }
+    tokens.push({ term: word.text, wordMask: 1 << index, form: 'word' });
+    if (word.stem !== word.text)
+      tokens.push({ term: word.stem, wordMask: 1 << index, form: 'stem' });
     const nextWord = words[index + 1];
-    if (nextWord && !word.isNumber && !nextWord.isNumber) {
-      tokens.push({ term: word.stem + nextWord.text, wordMask: 0b11 << index, isPair: true });
+    if (nextWord && isJoinable(word) && isJoinable(nextWord)) {
+      tokens.push({ term: word.stem + nextWord.text, wordMask: 0b11 << index, form: 'pair' });
     }
   });
   return tokens;
+}
+
+/** @returns {Token[]} */
+export function listQueryTokens(words) {
+  return listTokens(words, (word) => !word.isNumber);
+}
+
+/**
+ * Pairs with a type word would double the index, so `parseQuery` splits those instead.
+ *
+ * @returns {Token[]}
+ */
+export function listNameTokens(words) {
+  return listTokens(words, (word) => !word.isNumber && word.kind !== 'type');
 }

@@ -32,7 +32,6 @@ const NAME_WORD_GROUPS = [
   'ترام ترماي',
   'بريد بوسطة',
   'مياه مية',
-  'بحر كورنيش',
   '1 واحد أول أولى',
   '2 اتنين ثاني ثانية تاني تانية',
   '3 تلاتة ثلاثة ثالث ثالثة تالت تالتة',
@@ -82,6 +81,13 @@ const synonymsByStem = new Map(
 export function getWordKind(stem) {
   if (typeStems.has(stem)) return 'type';
   return fillerStems.has(stem) ? 'filler' : 'specific';
+}
+
+/** Returns the longest type word that `text` starts with, or `undefined`. */
+export function findLeadingTypeWord(text) {
+  return [...typeStems]
+    .filter((stem) => text.startsWith(stem))
+    .sort((a, b) => b.length - a.length)[0];
 }
 
 /** Returns the synonym group that includes `stem`, with its canonical word first. */

@@ -1,0 +1,53 @@
+import { runDispatchCycle } from '../../src/dispatch/dispatchJob.js';
+
+/** Sets columns of the settings row, such as `{ max_drivers: 2 }`. */
+export async function updateSettings(server, columns) {
+  const assignments = Object.keys(columns).map((name, index) => `${name} = $${index + 1}`);
+  await server.context.database.queryRows(
+    `UPDATE settings SET ${assignments.join(', ')}`,
+    Object.values(columns),
+  );
+}
+
+/** Makes every order and offer `seconds` older. Drivers stay as recently seen as they were. */
+export async function backdateOrders(server, seconds) {
+  await server.context.database.runTransaction(async (transaction) => {
+    const values = [`${seconds} seconds`];
+    await transaction.queryRows(
+      'UPDATE trips SET created_at = created_at - $1::interval, expires_at = expires_at - $1',
+      values,
+    );
+    await transaction.queryRows(
+      'UPDATE trip_offers SET sent_at = sent_at - $1::interval, expires_at = expires_at - $1',
+      values,
+    );
+  });
+}
+
+export async function runDispatchCycleAfter(server, seconds) {
+  await backdateOrders(server, seconds);
+  await runDispatchCycle(server.context);
+}
+
+export async function setPositionAge(server, driver, seconds) {
+  await server.context.database.queryRows(
+    'UPDATE driver_profiles SET last_seen_at = now() - $2::interval WHERE user_id = $1',
+    [driver.id, `${seconds} seconds`],
+  );
+}
+
+/** Goes on duty at `position`, or off duty without one, and returns the pending request. */
+export function setAvailability(driver, position) {
+  return driver.api
+    .put('/drivers/me/availability')
+    .send({ available: Boolean(position), ...position });
+}
+
+export function reportLocation(driver, position) {
+  return driver.api.put('/drivers/me/location').send(position);
+}
+
+export async function getDriverStats(driver) {
+  const response = await driver.api.get('/drivers/me/stats').expect(200);
+  return response.body;
+}

@@ -26,6 +26,9 @@ CREATE TABLE promotions (
   CHECK (valid_from <= valid_to)
 );
 
+CREATE INDEX promotions_by_creation ON promotions (created_at, id);
+CREATE INDEX promotions_by_validity ON promotions (audience, valid_to);
+
 -- Holds ids only, so that erasing a user leaves no personal data here.
 CREATE TABLE admin_actions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

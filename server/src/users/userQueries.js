@@ -1,3 +1,7 @@
+import { createPage, PAGE_QUERY_LIMIT, parseCursor } from '../http/pagination.js';
+import { normalizeArabic } from '../text/normalizeArabic.js';
+import { parsePhoneFragment } from './phoneNumbers.js';
+
 export const DELETION_DEADLINE_DAYS = 30;
 
 const SELECT_USERS = `
@@ -19,4 +23,51 @@ function convertRowToUser(row) {
 export async function findUser(queryable, userId) {
   const row = await queryable.queryRow(`${SELECT_USERS} AND users.id = $1`, [userId]);
   return row && convertRowToUser(row);
+}
+
+/** Returns the indexed expression to search, and the LIKE patterns that it must all match. */
+function parseSearchQuery(query) {
+  const phoneFragment = parsePhoneFragment(query);
+  const terms = phoneFragment ? [phoneFragment] : normalizeArabic(query).split(' ').filter(Boolean);
+  return {
+    expression: phoneFragment ? 'phone' : "replace(search_name, ' ', '')",
+    patterns: terms.map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`),
+  };
+}
+
+/** Returns a page of the users whose phone contains `query`, or whose name has all its words. */
+export async function searchUsers(queryable, { query, cursor }) {
+  const { timestamp, id } = parseCursor(cursor);
+  const { expression, patterns } = parseSearchQuery(query);
+  // One condition per pattern, because LIKE ALL cannot use an index.
+  const conditions = patterns.map((_pattern, index) => `AND ${expression} LIKE $${index + 3}`);
+  const rows = await queryable.queryRows(
+    `${SELECT_USERS} ${conditions.join(' ')}
+       AND ($1::timestamptz IS NULL OR (created_at, users.id) < ($1, $2))
+     ORDER BY created_at DESC, users.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+    [timestamp, id, ...patterns],
+  );
+  return createPage(rows.map(convertRowToUser), (user) => user.createdAt);
+}
+
+export async function listPendingDrivers(queryable, cursor) {
+  const { timestamp, id } = parseCursor(cursor);
+  const rows = await queryable.queryRows(
+    `${SELECT_USERS} AND verification = 'pending'
+       AND ($1::timestamptz IS NULL OR (submitted_at, user_id) > ($1, $2))
+     ORDER BY submitted_at, user_id LIMIT ${PAGE_QUERY_LIMIT}`,
+    [timestamp, id],
+  );
+  return createPage(rows.map(convertRowToUser), (user) => user.driverProfile.submittedAt);
+}
+
+export async function listDeletionRequests(queryable, cursor) {
+  const { timestamp, id } = parseCursor(cursor);
+  const rows = await queryable.queryRows(
+    `${SELECT_USERS} AND deletion_requested_at IS NOT NULL
+       AND ($1::timestamptz IS NULL OR (deletion_requested_at, users.id) > ($1, $2))
+     ORDER BY deletion_requested_at, users.id LIMIT ${PAGE_QUERY_LIMIT}`,
+    [timestamp, id],
+  );
+  return createPage(rows.map(convertRowToUser), (user) => user.deletionRequestedAt);
 }

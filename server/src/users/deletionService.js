@@ -1,0 +1,56 @@
+import { recordAdminAction } from '../audit/auditQueries.js';
+import { lockCaller } from '../auth/authentication.js';
+import { endSession } from '../auth/sessions.js';
+import { ApiError } from '../http/apiError.js';
+import { endActiveTrip, endAvailability, findActiveTrip } from '../trips/tripParticipation.js';
+import { lockAccount, updateDeletionRequest } from './accountQueries.js';
+import { publishUserUpdate } from './userEvents.js';
+import { findUser } from './userQueries.js';
+
+async function disableAccount(context, transaction, userId) {
+  const trip = await findActiveTrip(transaction, userId);
+  if (trip?.status === 'searching') {
+    await endActiveTrip(context, transaction, trip, { status: 'cancelled_by_customer' });
+  } else if (trip) {
+    throw new ApiError('active_trip_exists', { details: { tripId: trip.id } });
+  }
+  await endAvailability(context, transaction, userId);
+  await updateDeletionRequest(transaction, userId, { isRequested: true });
+}
+
+export function requestDeletion(context, caller) {
+  return context.database.runTransaction(async (transaction) => {
+    await lockCaller(transaction, caller);
+    await disableAccount(context, transaction, caller.id);
+    await endSession(context, transaction, caller.id);
+  });
+}
+
+/** Records a request received through support. Repeating it keeps the original deadline. */
+export function recordDeletionRequest(context, { adminId, userId }) {
+  return context.database.runTransaction(async (transaction) => {
+    const account = await lockAccount(transaction, userId);
+    if (account.role === 'admin') throw new ApiError('admin_protected');
+    if (account.deletionRequestedAt) return findUser(transaction, userId);
+
+    await disableAccount(context, transaction, userId);
+    const action = 'record_deletion_request';
+    await recordAdminAction(transaction, { adminId, action, targetId: userId });
+    // Published first, because ending the session closes the sockets.
+    const user = await publishUserUpdate(context, transaction, userId);
+    await endSession(context, transaction, userId);
+    return user;
+  });
+}
+
+export function dismissDeletionRequest({ database }, { adminId, userId }) {
+  return database.runTransaction(async (transaction) => {
+    const account = await lockAccount(transaction, userId);
+    if (account.deletionRequestedAt) {
+      await updateDeletionRequest(transaction, userId, { isRequested: false });
+      const action = 'dismiss_deletion_request';
+      await recordAdminAction(transaction, { adminId, action, targetId: userId });
+    }
+    return findUser(transaction, userId);
+  });
+}

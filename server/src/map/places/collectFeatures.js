@@ -1,12 +1,7 @@
 import { calculateBounds } from '../geometry.js';
-import {
-  calculateBoundsDistanceMeters,
-  createLine,
-  findNearestPoint,
-  getLineEnds,
-} from './featureGeometry.js';
 import { groupBy } from './collections.js';
-import { createCachedWordSplitter, createNameKey } from './tokenizer.js';
+import { areLinesAdjacent, createLine } from './featureGeometry.js';
+import { createNameKey } from './tokenizer.js';
 
 /**
  * One real street, area or landmark, however many GeoJSON features describe it.
@@ -59,15 +54,6 @@ function parsePlace({ properties, geometry: { coordinates } }) {
   return createPart(properties, [coordinates, coordinates], { category, importance, maxGapMeters });
 }
 
-function hasEndNear(part, otherPart) {
-  const maxGapMeters = Math.min(part.maxGapMeters, otherPart.maxGapMeters);
-  return getLineEnds(part.line).some(
-    (end) =>
-      calculateBoundsDistanceMeters(otherPart.line.bounds, end) <= maxGapMeters &&
-      findNearestPoint([otherPart.line], end).distanceMeters <= maxGapMeters,
-  );
-}
-
 /** Splits parts of one name into connected components. */
 function clusterParts(parts) {
   const unvisitedParts = new Set(parts);
@@ -78,7 +64,8 @@ function clusterParts(parts) {
     // Breadth-first search: the loop also visits the parts that it appends.
     for (const part of cluster) {
       for (const otherPart of unvisitedParts) {
-        if (hasEndNear(part, otherPart) || hasEndNear(otherPart, part)) {
+        const maxGapMeters = Math.min(part.maxGapMeters, otherPart.maxGapMeters);
+        if (areLinesAdjacent(part.line, otherPart.line, maxGapMeters)) {
           unvisitedParts.delete(otherPart);
           cluster.push(otherPart);
         }
@@ -101,12 +88,11 @@ function mergeParts(parts, nameKey, nameImportance) {
     importance,
     nameImportance,
     lines,
-    bounds: calculateBounds(parts),
+    bounds: lines.length === 1 ? lines[0].bounds : calculateBounds(parts),
   };
 }
 
-function mergeNamesakes(parts) {
-  const getWords = createCachedWordSplitter();
+function mergeNamesakes(parts, getWords) {
   const partsByNameKey = groupBy(parts, (part) => createNameKey(getWords(part.name)));
   return [...partsByNameKey].flatMap(([nameKey, namesakes]) => {
     const nameImportance = Math.max(...namesakes.map((part) => part.importance));
@@ -117,13 +103,18 @@ function mergeNamesakes(parts) {
 /**
  * Merges the ways of each street and the duplicates of each place.
  *
+ * @param {{ roads: object[], places: object[] }} map
+ * @param {(text: string) => import('./tokenizer.js').Word[]} getWords
  * @returns {{ streets: Feature[], areas: Feature[], landmarks: Feature[] }}
  */
-export function collectFeatures({ roads, places }) {
+export function collectFeatures({ roads, places }, getWords) {
+  const roadParts = roads.filter((road) => road.properties.name).map(parseRoad);
   const placeParts = places.map(parsePlace);
+  const areaParts = placeParts.filter((part) => part.category === 'area');
+  const landmarkParts = placeParts.filter((part) => part.category !== 'area');
   return {
-    streets: mergeNamesakes(roads.filter((road) => road.properties.name).map(parseRoad)),
-    areas: mergeNamesakes(placeParts.filter((part) => part.category === 'area')),
-    landmarks: mergeNamesakes(placeParts.filter((part) => part.category !== 'area')),
+    streets: mergeNamesakes(roadParts, getWords),
+    areas: mergeNamesakes(areaParts, getWords),
+    landmarks: mergeNamesakes(landmarkParts, getWords),
   };
 }

@@ -14,7 +14,11 @@ export function groupBy(items, getKey) {
 export function memoize(computeValue) {
   const cache = new Map();
   return (key) => {
-    if (!cache.has(key)) cache.set(key, computeValue(key));
-    return cache.get(key);
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = computeValue(key);
+      cache.set(key, value);
+    }
+    return value;
   };
 }

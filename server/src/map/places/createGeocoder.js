@@ -1,13 +1,15 @@
 import { createAddressFinder } from './addressFinder.js';
 import { collectFeatures } from './collectFeatures.js';
+import { createNameIndex } from './nameIndex.js';
 import { createPlaceSearch } from './placeSearch.js';
+import { createCachedWordSplitter } from './tokenizer.js';
 
 /**
  * @typedef {{ lat: number, lng: number }} Point
  *
  * @typedef {object} Place
  * @property {string} name
- * @property {string} address Tells namesakes apart; empty for an area that has none.
+ * @property {string} address Tells namesakes apart; empty for an area with a unique name.
  * @property {string} category
  * @property {number} lat
  * @property {number} lng
@@ -25,8 +27,10 @@ import { createPlaceSearch } from './placeSearch.js';
  * }}
  */
 export function createGeocoder({ roads, places }) {
-  const { streets, areas, landmarks } = collectFeatures({ roads, places });
+  const getWords = createCachedWordSplitter();
+  const { streets, areas, landmarks } = collectFeatures({ roads, places }, getWords);
+  const nameIndex = createNameIndex([...areas, ...landmarks, ...streets], getWords);
   const { findAddress, describeFeature } = createAddressFinder({ streets, areas, landmarks });
-  const searchPlaces = createPlaceSearch([...areas, ...landmarks, ...streets], describeFeature);
+  const searchPlaces = createPlaceSearch({ nameIndex, areas, describeFeature });
   return { searchPlaces, findAddress };
 }

@@ -1,4 +1,12 @@
-import { calculateBounds, calculateDistanceMeters, convertToRadians } from '../geometry.js';
+import {
+  METERS_PER_DEGREE,
+  calculateBounds,
+  calculateDistanceMeters,
+  convertToRadians,
+} from '../geometry.js';
+
+// The cosine of 60°: it gives a lower bound of east-west distances, without trigonometry.
+const MIN_LONGITUDE_SCALE = 0.5;
 
 function clamp(value, minimum, maximum) {
   return Math.min(Math.max(value, minimum), maximum);
@@ -13,11 +21,11 @@ function clamp(value, minimum, maximum) {
 /** @returns {Line} */
 export function createLine(geometry) {
   const positions = [];
-  for (const [lng, lat] of geometry.coordinates) positions.push(lng, lat);
+  geometry.coordinates.forEach((position) => positions.push(position[0], position[1]));
   return { positions, bounds: calculateBounds([{ geometry }]) };
 }
 
-export function getLineEnds({ positions }) {
+function getLineEnds({ positions }) {
   return [
     { lat: positions[1], lng: positions[0] },
     { lat: positions.at(-1), lng: positions.at(-2) },
@@ -64,4 +72,22 @@ export function findNearestPoint(lines, point) {
     lng: nearest.lng,
     distanceMeters: calculateDistanceMeters(point, nearest),
   };
+}
+
+function hasEndNear(line, otherLine, maxGapMeters) {
+  return getLineEnds(line).some(
+    (end) => findNearestPoint([otherLine], end).distanceMeters <= maxGapMeters,
+  );
+}
+
+/** Tells whether an end of either line is within `maxGapMeters` of the other line. */
+export function areLinesAdjacent(first, second, maxGapMeters) {
+  const boundsGapDegrees = Math.max(
+    first.bounds.south - second.bounds.north,
+    second.bounds.south - first.bounds.north,
+    (first.bounds.west - second.bounds.east) * MIN_LONGITUDE_SCALE,
+    (second.bounds.west - first.bounds.east) * MIN_LONGITUDE_SCALE,
+  );
+  if (boundsGapDegrees * METERS_PER_DEGREE > maxGapMeters) return false;
+  return hasEndNear(first, second, maxGapMeters) || hasEndNear(second, first, maxGapMeters);
 }

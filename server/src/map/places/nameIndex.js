@@ -1,12 +1,7 @@
 import Flatbush from 'flatbush';
 import SearchableMap from 'minisearch/SearchableMap';
 import { appendToGroup } from './collections.js';
-import {
-  createCachedWordSplitter,
-  createNameKey,
-  createSynonymKey,
-  listNameTokens,
-} from './tokenizer.js';
+import { createNameKey, createSynonymKey, listNameTokens } from './tokenizer.js';
 import { CATEGORY_WORDS } from './vocabulary.js';
 
 /**
@@ -28,8 +23,7 @@ function createIndexedName({ text, words, isAlias, features }) {
   return { text, isAlias, key, synonymKey, words, tokens: listNameTokens(words), features };
 }
 
-function collectNames(features) {
-  const getWords = createCachedWordSplitter();
+function collectNames(features, getWords) {
   const featuresByName = new Map();
   const featuresByAlias = new Map();
   for (const feature of features) {
@@ -76,7 +70,8 @@ function createNearbyNameFinder(names) {
  *   findNearbyNames: (point: { lat: number, lng: number }, count: number) => IndexedName[],
  * }} `namesByTerm` is the inverted index: a radix tree with exact, prefix and fuzzy lookup.
  */
-export function createNameIndex(features) {
-  const names = collectNames(features);
-  return { namesByTerm: indexTerms(names), findNearbyNames: createNearbyNameFinder(names) };
+export function createNameIndex(features, getWords) {
+  const names = collectNames(features, getWords);
+  const primaryNames = names.filter((name) => !name.isAlias);
+  return { namesByTerm: indexTerms(names), findNearbyNames: createNearbyNameFinder(primaryNames) };
 }

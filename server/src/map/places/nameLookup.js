@@ -59,7 +59,7 @@ export function findFullMatches(query, getNearbyNames) {
   return matchPostings(query, postings).filter(isFullMatch);
 }
 
-/** Returns `{ name, cost }` for each indexed name that has at least half of the specific words. */
+/** The fallback for a query without full matches: a name may lack up to half of its words. */
 export function findPartialMatches(query) {
   const postingsByWord = listRequiredPostings(query);
   const maxMissingWordCount = Math.floor(postingsByWord.length / 2);

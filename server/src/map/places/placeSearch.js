@@ -1,7 +1,6 @@
 import { calculateDistanceMeters } from '../geometry.js';
 import { selectBestCandidates } from './candidateRanking.js';
 import { calculateBoundsDistanceMeters } from './featureGeometry.js';
-import { createNameIndex } from './nameIndex.js';
 import { findFullMatches, findPartialMatches } from './nameLookup.js';
 import { findMatchRanges, isTypeQuery } from './nameMatching.js';
 import { expandQuery } from './queryExpansion.js';
@@ -10,7 +9,7 @@ import { COSTS } from './rankingCosts.js';
 import { hasArabicLetter } from './tokenizer.js';
 
 const MAX_RESULT_COUNT = 10;
-const NEARBY_NAME_COUNT = 500;
+const NEARBY_NAME_COUNT = 300;
 const AREA_RADIUS_METERS = 1500;
 
 function getImportance(query, feature, origin) {
@@ -43,14 +42,14 @@ function formatResultName({ feature, name }) {
 }
 
 /**
- * @param {import('./collectFeatures.js').Feature[]} features
- * @param {(feature: object, point: object) => string} describeFeature Gives a result's address.
+ * @param {object} dependencies
+ * @param {ReturnType<import('./nameIndex.js').createNameIndex>} dependencies.nameIndex
+ * @param {import('./collectFeatures.js').Feature[]} dependencies.areas
+ * @param {(feature: object, point: object) => string} dependencies.describeFeature
  */
-export function createPlaceSearch(features, describeFeature) {
-  const { namesByTerm, findNearbyNames } = createNameIndex(features);
-  const parseAreaQualifiers = createAreaQualifierParser(
-    features.filter((feature) => feature.category === 'area'),
-  );
+export function createPlaceSearch({ nameIndex, areas, describeFeature }) {
+  const { namesByTerm, findNearbyNames } = nameIndex;
+  const parseAreaQualifiers = createAreaQualifierParser(areas);
 
   function findCandidatesInArea({ nameWords, areaCenter }) {
     const query = expandQuery(namesByTerm, nameWords);

@@ -25,15 +25,16 @@ function listTranspositions(term) {
   );
 }
 
-function allowsTypo({ term, form }, wordCount) {
-  if (/^\d/.test(term)) return false;
+function allowsTypo({ term, wordMask, form }, words) {
+  const coveredWords = words.filter((_, index) => wordMask & (1 << index));
+  if (coveredWords.some((word) => word.isNumber || word.text.length === 1)) return false;
   if (form === 'pair') return term.length >= MIN_TYPO_PAIR_LENGTH;
   // Other words confirm what a short word was meant to be.
-  return term.length >= (wordCount > 1 ? MIN_TYPO_TERM_LENGTH - 1 : MIN_TYPO_TERM_LENGTH);
+  return term.length >= MIN_TYPO_TERM_LENGTH || words.length > 1;
 }
 
 /** Returns `{ cost, names }` for each term of `namesByTerm` that `token` can stand for. */
-function expandToken(namesByTerm, token, wordCount) {
+function expandToken(namesByTerm, token, words) {
   const expansions = new Map();
   const addTerm = (term, cost, names = namesByTerm.get(term)) => {
     if (names && !expansions.has(term)) expansions.set(term, { cost, names });
@@ -41,12 +42,12 @@ function expandToken(namesByTerm, token, wordCount) {
 
   addTerm(token.term, 0);
   for (const synonym of getSynonyms(token.term)) addTerm(synonym, COSTS.synonym);
-  const coversLastWord = token.wordMask >> (wordCount - 1) === 1;
+  const coversLastWord = token.wordMask >> (words.length - 1) === 1;
   if (coversLastWord) {
     const cost = token.form === 'stem' ? COSTS.prefixWithoutArticle : COSTS.prefix;
     for (const [term, names] of namesByTerm.atPrefix(token.term)) addTerm(term, cost, names);
   }
-  if (allowsTypo(token, wordCount)) {
+  if (allowsTypo(token, words)) {
     const similarTerms = [
       ...namesByTerm.fuzzyGet(token.term, 1).keys(),
       ...listTranspositions(token.term),
@@ -61,7 +62,7 @@ export function expandQuery(namesByTerm, words) {
   const readingsByTerm = new Map();
   const postings = [];
   for (const token of listQueryTokens(words)) {
-    for (const [term, { cost, names }] of expandToken(namesByTerm, token, words.length)) {
+    for (const [term, { cost, names }] of expandToken(namesByTerm, token, words)) {
       appendToGroup(readingsByTerm, term, { wordMask: token.wordMask, cost });
       const isPrefix = cost === COSTS.prefix || cost === COSTS.prefixWithoutArticle;
       postings.push({ wordMask: token.wordMask, isPrefix, names });

@@ -50,9 +50,9 @@ export function createAddressFinder({ streets, areas, landmarks }) {
   }
 
   function findAddress(point) {
-    return (
-      joinAddressParts([...describeSurroundings(point), describeArea(point)]) || UNNAMED_LOCATION
-    );
+    const surroundings = describeSurroundings(point);
+    const area = describeArea(point, { isOnlyPart: !surroundings.some(Boolean) });
+    return joinAddressParts([...surroundings, area]) || UNNAMED_LOCATION;
   }
 
   /** Returns the line that tells `feature`, at `point`, from its namesakes. */

@@ -33,6 +33,10 @@ export function formatNear(feature) {
   return `بالقرب من ${formatName(feature)}`;
 }
 
+export function formatVicinity(feature) {
+  return `ناحية ${formatName(feature)}`;
+}
+
 /** Describes `point` by its distance and direction from `origin`, a result of `findNearest`. */
 export function formatOffset(origin, point) {
   const eastOffset = (point.lng - origin.lng) * Math.cos(convertToRadians(point.lat));

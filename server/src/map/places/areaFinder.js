@@ -1,10 +1,11 @@
-import { formatName, formatNear, formatOffset } from './addressText.js';
+import { formatName, formatNear, formatOffset, formatVicinity } from './addressText.js';
 import { groupBy } from './collections.js';
 import { getBoundsCenter } from './featureGeometry.js';
 import { createSpatialIndex } from './spatialIndex.js';
 
 const IN_ESTATE_METERS = 150;
 const IN_QUARTER_METERS = 1500;
+const IN_VICINITY_METERS = 4000;
 const IN_KNOWN_QUARTER_METERS = 1000;
 /** How many times farther than the nearest quarter a well-known one may be and still be used. */
 const KNOWN_QUARTER_DISTANCE_RATIO = 3;
@@ -38,13 +39,16 @@ export function createAreaFinder(areas, landmarks) {
   const areasByNameKey = groupBy(areas, (area) => area.nameKey);
 
   /** Returns the last part of the address of `point`, or '' on a map without areas. */
-  function describeArea(point) {
+  function describeArea(point, { isOnlyPart = false } = {}) {
     const estate = estateIndex.findNearest(point, IN_ESTATE_METERS);
     if (estate) return formatName(estate.feature);
 
     const quarter = quarterIndex.findNearest(point);
     if (!quarter) return '';
-    if (quarter.distanceMeters > IN_QUARTER_METERS) return formatOffset(quarter, point);
+    if (quarter.distanceMeters > IN_QUARTER_METERS) {
+      const needsOffset = isOnlyPart || quarter.distanceMeters > IN_VICINITY_METERS;
+      return needsOffset ? formatOffset(quarter, point) : formatVicinity(quarter.feature);
+    }
 
     const knownQuarter = knownQuarterIndex.findNearest(
       point,

@@ -71,6 +71,12 @@ describe('findAddress', () => {
     expect(findOriginAddress([quarter, estate])).toBe(expected);
   });
 
+  it('names the vicinity of a village for a street outside it', () => {
+    const village = createPlace('خورشيد', 'area', [2500, 0]);
+
+    expect(findOriginAddress([createStreetAt(10), village])).toBe('شارع النصر، ناحية خورشيد');
+  });
+
   it('prefers a quarter that places are named after to a slightly nearer one', () => {
     const landmarks = ['نادي سموحة', 'مول سموحة', 'بريد سموحة'].map((name) =>
       createPlace(name, 'landmark', [900, 0]),

@@ -56,7 +56,18 @@ export async function extractOsmFeatures(filePath, { bounds, onProgress }) {
       if (entity.type === 'way') collectWay(entity);
     },
   });
-  return { roads, places, areas };
+  return { roads, places: removeRepeatedStreets(places, roads), areas };
+}
+
+/** A street is many ways but one search result: keeps one place per name that no road has. */
+function removeRepeatedStreets(places, roads) {
+  const streetNames = new Set(roads.map((road) => road.properties.name));
+  return places.filter(({ properties: { name, category } }) => {
+    if (category !== 'street') return true;
+    const isRepeated = streetNames.has(name);
+    streetNames.add(name);
+    return !isRepeated;
+  });
 }
 
 /** Stores node positions in one flat array, which needs far less memory than an array per node. */

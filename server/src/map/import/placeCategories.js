@@ -4,7 +4,8 @@ const TAG_VALUES_BY_CATEGORY = {
     place: ['city', 'town', 'village', 'hamlet', 'suburb', 'quarter', 'neighbourhood', 'locality'],
     landuse: ['residential'],
   },
-  street: { highway: ['pedestrian'] },
+  // Routable roads are not places, so `residential` selects only gated streets.
+  street: { highway: ['pedestrian', 'residential'] },
   mosque: { building: ['mosque'] },
   church: { building: ['church', 'cathedral', 'chapel'], amenity: ['monastery'] },
   hospital: { amenity: ['hospital', 'clinic', 'doctors', 'dentist'], building: ['hospital'] },
@@ -30,6 +31,7 @@ const TAG_VALUES_BY_CATEGORY = {
   market: { amenity: ['marketplace'] },
   landmark: {
     place: ['square'],
+    railway: ['level_crossing', 'tram_level_crossing'],
     natural: ['beach'],
     landuse: ['cemetery', 'industrial', 'commercial', 'retail'],
   },

@@ -1,8 +1,6 @@
-import path from 'node:path';
 import { isWithinBounds } from './geometry.js';
-import { MAP_FILE_NAMES, MAP_FORMAT_VERSION } from './mapDirectories.js';
 import { createGeocoder } from './places/createGeocoder.js';
-import { readFeatureCollection, readJsonFile } from './readJsonFile.js';
+import { readMapFiles } from './readMapFiles.js';
 import { createRouter } from './routing/createRouter.js';
 import { buildRoadGraph, listMainJunctions } from './routing/roadGraph.js';
 import { calculateServiceBounds, findCityCenter } from './serviceArea.js';
@@ -47,23 +45,6 @@ export async function loadMap(directory, { logger } = {}) {
     findAddress,
     places: servedPlaces.map(convertToPlace),
   };
-}
-
-async function readMapFiles(directory) {
-  const manifestPath = path.join(directory, MAP_FILE_NAMES.manifest);
-  const { formatVersion, credit } = await readJsonFile(manifestPath);
-  if (formatVersion !== MAP_FORMAT_VERSION) {
-    throw new Error(
-      `${manifestPath} has formatVersion ${formatVersion}, expected ${MAP_FORMAT_VERSION}; run map:import again`,
-    );
-  }
-
-  const roadsPath = path.join(directory, MAP_FILE_NAMES.roads);
-  const roads = await readFeatureCollection(roadsPath);
-  if (roads.features.length === 0) throw new Error(`${roadsPath} contains no roads`);
-
-  const places = await readFeatureCollection(path.join(directory, MAP_FILE_NAMES.places));
-  return { credit, roads: roads.features, places: places.features };
 }
 
 function convertToPlace({ properties, geometry }) {

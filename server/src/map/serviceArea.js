@@ -5,6 +5,7 @@ import {
   convertToRadians,
   METERS_PER_DEGREE,
 } from './geometry.js';
+import { groupBy } from './places/collections.js';
 
 const SERVICE_MARGIN_METERS = 10_000;
 const DENSITY_CELL_DEGREES = 0.02;
@@ -27,14 +28,11 @@ export function calculateServiceBounds(roads) {
  * The middle of the bounding box would be offshore or in farmland for many cities.
  */
 export function findCityCenter(junctions) {
-  const junctionsByCell = new Map();
-  for (const junction of junctions) {
-    const row = Math.floor(junction.lat / DENSITY_CELL_DEGREES);
-    const column = Math.floor(junction.lng / DENSITY_CELL_DEGREES);
-    const cellKey = `${row},${column}`;
-    if (!junctionsByCell.has(cellKey)) junctionsByCell.set(cellKey, []);
-    junctionsByCell.get(cellKey).push(junction);
-  }
+  const junctionsByCell = groupBy(
+    junctions,
+    ({ lat, lng }) =>
+      `${Math.floor(lat / DENSITY_CELL_DEGREES)},${Math.floor(lng / DENSITY_CELL_DEGREES)}`,
+  );
 
   const densestCell = [...junctionsByCell.values()].reduce((densest, cell) =>
     cell.length > densest.length ? cell : densest,

@@ -1,10 +1,10 @@
 import FlatQueue from 'flatqueue';
-import { getPoint } from './roadPoints.js';
+import { createHeuristic } from './createHeuristic.js';
 
 const NO_EDGE = -1;
 
 /**
- * A node at which a search may start or end, with the cost in meters of doing so.
+ * A main network node at which a search may start or end, with the cost in meters of doing so.
  *
  * @typedef {{ node: number, cost: number }} Terminal
  */
@@ -14,38 +14,35 @@ const NO_EDGE = -1;
  *
  * @param {import('./roadGraph.js').RoadGraph} graph
  */
-export function createGraphSearch({ points, pointByNode, edges, adjacency, projectPoint }) {
+export function createGraphSearch(graph) {
+  const { edges, adjacency } = graph;
   const { nodeCount, firstArcs, targetNodes, edgeIndexes, lengthsMeters } = adjacency;
-  const nodeXs = Float64Array.from(pointByNode, (index) => projectPoint(getPoint(points, index)).x);
-  const nodeYs = Float64Array.from(pointByNode, (index) => projectPoint(getPoint(points, index)).y);
+  const { setTargets, estimateCost } = createHeuristic(graph);
 
   const costs = new Float64Array(nodeCount);
   const isSettled = new Uint8Array(nodeCount);
   const incomingEdges = new Int32Array(nodeCount);
-  const queue = new FlatQueue();
+  const targetCosts = new Float64Array(nodeCount);
+  // A search pushes at most once per arc and once per source, and a road point gives two sources.
+  const queue = new FlatQueue(targetNodes.length + graph.points.lats.length * 2);
 
-  function relaxNode(node, cost, edgeIndex, goal) {
+  function relaxNode(node, cost, edgeIndex) {
     if (cost >= costs[node]) return;
     costs[node] = cost;
     incomingEdges[node] = edgeIndex;
-    const deltaX = nodeXs[node] - goal.x;
-    const deltaY = nodeYs[node] - goal.y;
-    queue.push(node, cost + Math.sqrt(deltaX * deltaX + deltaY * deltaY));
+    queue.push(node, cost + estimateCost(node));
   }
 
-  function tracePath(sources, target) {
+  function traceSteps(lastNode) {
     const steps = [];
-    let node = target.node;
+    let node = lastNode;
     while (incomingEdges[node] !== NO_EDGE) {
       const edgeIndex = incomingEdges[node];
       const isForward = edges.toNodes[edgeIndex] === node;
       steps.push({ edgeIndex, isForward });
       node = isForward ? edges.fromNodes[edgeIndex] : edges.toNodes[edgeIndex];
     }
-    const source = sources.find(
-      (terminal) => terminal.node === node && terminal.cost === costs[node],
-    );
-    return { source, target, steps: steps.reverse() };
+    return { firstNode: node, steps: steps.reverse() };
   }
 
   /**
@@ -53,36 +50,42 @@ export function createGraphSearch({ points, pointByNode, edges, adjacency, proje
    *
    * @param {object} query
    * @param {Terminal[]} query.sources
-   * @param {Terminal[]} query.targets Each cost is at least the node's distance to `destination`.
-   * @param {{ lat: number, lng: number }} query.destination The point that the heuristic aims at.
+   * @param {Terminal[]} query.targets
    * @param {number} query.costLimit Only a path cheaper than this is returned.
    * @returns {{ source: Terminal, target: Terminal, steps: { edgeIndex: number, isForward: boolean }[] } | undefined}
    */
-  function findCheapestPath({ sources, targets, destination, costLimit }) {
-    const goal = projectPoint(destination);
+  function findCheapestPath({ sources, targets, costLimit }) {
+    setTargets(targets);
     costs.fill(Infinity);
     isSettled.fill(0);
+    targetCosts.fill(Infinity);
     queue.clear();
-    for (const source of sources) relaxNode(source.node, source.cost, NO_EDGE, goal);
+    for (const { node, cost } of targets) targetCosts[node] = Math.min(targetCosts[node], cost);
+    for (const { node, cost } of sources) relaxNode(node, cost, NO_EDGE);
 
-    let bestTarget;
+    let bestNode;
     let bestCost = costLimit;
     while (queue.length > 0 && queue.peekValue() < bestCost) {
       const node = queue.pop();
       if (isSettled[node]) continue;
       isSettled[node] = 1;
 
-      for (const target of targets) {
-        if (target.node === node && costs[node] + target.cost < bestCost) {
-          bestTarget = target;
-          bestCost = costs[node] + target.cost;
-        }
+      if (costs[node] + targetCosts[node] < bestCost) {
+        bestNode = node;
+        bestCost = costs[node] + targetCosts[node];
       }
       for (let arc = firstArcs[node]; arc < firstArcs[node + 1]; arc++) {
-        relaxNode(targetNodes[arc], costs[node] + lengthsMeters[arc], edgeIndexes[arc], goal);
+        relaxNode(targetNodes[arc], costs[node] + lengthsMeters[arc], edgeIndexes[arc]);
       }
     }
-    return bestTarget && tracePath(sources, bestTarget);
+    if (bestNode === undefined) return undefined;
+
+    const { firstNode, steps } = traceSteps(bestNode);
+    return {
+      source: sources.find(({ node, cost }) => node === firstNode && cost === costs[node]),
+      target: targets.find(({ node, cost }) => node === bestNode && cost === targetCosts[node]),
+      steps,
+    };
   }
 
   return { findCheapestPath };

@@ -15,9 +15,8 @@ export function createPathFinder(graph) {
   function listWeightedSnaps(pin) {
     const snaps = snapPin(pin);
     return snaps.map((snap) => {
-      const nearestMeters = snaps[0].pinDistanceMeters;
-      const extraMeters = snap.pinDistanceMeters - nearestMeters;
-      return { snap, cost: nearestMeters + extraMeters * EXTRA_SNAP_DISTANCE_WEIGHT };
+      const extraMeters = snap.pinDistanceMeters - snaps[0].pinDistanceMeters;
+      return { snap, cost: extraMeters * EXTRA_SNAP_DISTANCE_WEIGHT };
     });
   }
 
@@ -66,7 +65,6 @@ export function createPathFinder(graph) {
       targets: ends
         .flatMap(createTerminals)
         .filter(({ snap, isEdgeEnd }) => !isEdgeEnd || isTwoWay(snap)),
-      destination: to,
       costLimit: singleEdgePath?.cost ?? Infinity,
     });
 

@@ -18,8 +18,11 @@ const PROBE_SEGMENT_COUNT = 4;
 
 /** @param {import('./roadGraph.js').RoadGraph} graph */
 export function createSnapper(graph) {
-  const { points, edges, isMainNode, projectPoint } = graph;
+  const { points, edges, adjacency, mainNodes, projectPoint } = graph;
   const { spatialIndex, edgeBySegment, pointBySegment } = indexSegments(graph);
+
+  const isMainNode = new Uint8Array(adjacency.nodeCount);
+  for (const node of mainNodes) isMainNode[node] = 1;
 
   function isMainSegment(segmentIndex) {
     const edgeIndex = edgeBySegment[segmentIndex];

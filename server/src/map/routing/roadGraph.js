@@ -25,7 +25,7 @@ import {
  * @property {Uint32Array} pointByNode
  * @property {Edges} edges
  * @property {import('./adjacency.js').Adjacency} adjacency
- * @property {Uint8Array} isMainNode 1 for the nodes of the largest strongly connected component.
+ * @property {number[]} mainNodes The main network: the largest strongly connected component.
  * @property {(point: { lat: number, lng: number }) => { x: number, y: number }} projectPoint
  */
 
@@ -40,20 +40,14 @@ export function buildRoadGraph(roads) {
   const nodeCount = pointByNode.length;
   const edges = splitRoadsIntoEdges(roads, points, nodeByPoint);
   const adjacency = buildAdjacency(nodeCount, edges);
-
-  const isMainNode = new Uint8Array(nodeCount);
-  for (const node of findMainComponent(adjacency, buildReverseAdjacency(nodeCount, edges))) {
-    isMainNode[node] = 1;
-  }
-
+  const mainNodes = findMainComponent(adjacency, buildReverseAdjacency(nodeCount, edges));
   const projectPoint = createProjection(calculateBounds(roads));
-  return { points, pointByNode, edges, adjacency, isMainNode, projectPoint };
+  return { points, pointByNode, edges, adjacency, mainNodes, projectPoint };
 }
 
 /** Returns the `{ lat, lng }` of every node of the main network. */
-export function listMainJunctions({ points, pointByNode, isMainNode }) {
-  const mainPoints = pointByNode.filter((_, node) => isMainNode[node]);
-  return Array.from(mainPoints, (pointIndex) => getPoint(points, pointIndex));
+export function listMainJunctions({ points, pointByNode, mainNodes }) {
+  return mainNodes.map((node) => getPoint(points, pointByNode[node]));
 }
 
 function splitRoadsIntoEdges(roads, { offsetsMeters }, nodeByPoint) {
@@ -86,12 +80,8 @@ function splitRoadsIntoEdges(roads, { offsetsMeters }, nodeByPoint) {
   };
 }
 
-/**
- * Returns an equirectangular projection to meters. Longitude is scaled at the latitude farthest
- * from the equator, so a projected distance never overestimates, as the A* heuristic requires.
- */
+/** Returns an equirectangular projection to meters, which is accurate at the scale of a city. */
 function createProjection({ south, north }) {
-  const farthestLatitude = Math.max(Math.abs(south), Math.abs(north));
-  const metersPerLongitude = METERS_PER_DEGREE * Math.cos(convertToRadians(farthestLatitude));
+  const metersPerLongitude = METERS_PER_DEGREE * Math.cos(convertToRadians((south + north) / 2));
   return ({ lat, lng }) => ({ x: lng * metersPerLongitude, y: lat * METERS_PER_DEGREE });
 }

@@ -10,6 +10,8 @@ export function createOpenApiValidator({ validateResponses }) {
     validateResponses,
     // The validator's security handlers drop error codes, so authentication runs before it.
     validateSecurity: false,
+    // The default mode accepts a date such as 2027-02-29.
+    ajvFormats: { mode: 'full' },
     serDes: [OpenApiValidator.serdes.dateTime.serializer],
     fileUploader: { limits: { fileSize: MAX_IMAGE_BYTES, files: 2, fields: 0 } },
   });

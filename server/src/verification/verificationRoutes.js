@@ -1,8 +1,17 @@
+import OpenApiValidator from 'express-openapi-validator';
+import { ApiError } from '../http/apiError.js';
 import { listPendingDrivers } from '../users/userQueries.js';
 import { submitDocuments, viewDocument } from './documentService.js';
 import { approveDriver, rejectDriver } from './reviewService.js';
 
+/** The validator reports a malformed or interrupted multipart body as a server error. */
+function convertMultipartError(error, _request, _response, next) {
+  const isParseError = error instanceof OpenApiValidator.error.InternalServerError;
+  next(isParseError ? new ApiError('invalid_request', { message: error.message }) : error);
+}
+
 export function registerVerificationRoutes(app, context) {
+  app.use('/drivers/me/documents', convertMultipartError);
   app.post('/drivers/me/documents', async ({ caller, files }, response) => {
     const uploads = Object.fromEntries(files.map((file) => [file.fieldname, file.buffer]));
     response.json(await submitDocuments(context, caller, uploads));

@@ -1,33 +1,21 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { ApiError } from '../http/apiError.js';
+import { createRequestCounter } from '../http/requestLimits.js';
 import { convertToE164 } from '../users/phoneNumbers.js';
 import { logIn, logOut } from './loginService.js';
 import { sendOtp } from './otpService.js';
 
 // Generous, because a mobile network puts many subscribers behind one IP address.
-export const HOURLY_OTP_REQUESTS_PER_ADDRESS = 600;
-const HOURLY_LOGINS_PER_ADDRESS = 12_000;
-
-function limitByAddress(requestsPerHour) {
-  const limiter = new RateLimiterMemory({ points: requestsPerHour, duration: 60 * 60 });
-  return async (request, _response, next) => {
-    await limiter.consume(request.ip).catch(({ msBeforeNext }) => {
-      const retryAfterSec = Math.ceil(msBeforeNext / 1000);
-      throw new ApiError('rate_limited', { details: { retryAfterSec } });
-    });
-    next();
-  };
-}
+export const HOURLY_OTP_REQUESTS_PER_ADDRESS = 300;
+const HOUR_SEC = 60 * 60;
 
 export function registerAuthRoutes(app, context) {
-  const limitOtpRequests = limitByAddress(HOURLY_OTP_REQUESTS_PER_ADDRESS);
-  const limitLogins = limitByAddress(HOURLY_LOGINS_PER_ADDRESS);
+  const countOtpRequest = createRequestCounter(HOURLY_OTP_REQUESTS_PER_ADDRESS, HOUR_SEC);
 
-  app.post('/auth/otp', limitOtpRequests, async (request, response) => {
+  app.post('/auth/otp', async (request, response) => {
+    await countOtpRequest(request.ip);
     response.json(await sendOtp(context, convertToE164(request.body.phone)));
   });
 
-  app.post('/auth/login', limitLogins, async (request, response) => {
+  app.post('/auth/login', async (request, response) => {
     const phone = convertToE164(request.body.phone);
     response.json(await logIn(context, { ...request.body, phone }));
   });

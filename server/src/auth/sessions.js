@@ -16,7 +16,10 @@ export async function startSession(transaction, userId, { isOtpVerified }) {
  */
 export async function endSession(context, transaction, userId) {
   await endAvailability(context, transaction, userId);
-  await transaction.queryRows('UPDATE users SET session_id = NULL WHERE id = $1', [userId]);
   await transaction.queryRows('DELETE FROM device_tokens WHERE user_id = $1', [userId]);
-  transaction.afterCommit(() => context.realtime.disconnectUser(userId));
+  const signedOutUser = await transaction.queryRow(
+    'UPDATE users SET session_id = NULL WHERE id = $1 AND session_id IS NOT NULL RETURNING id',
+    [userId],
+  );
+  if (signedOutUser) transaction.afterCommit(() => context.realtime.disconnectUser(userId));
 }

@@ -3,8 +3,8 @@ import { ApiError } from './apiError.js';
 
 const WINDOW_SEC = 60;
 
-function createRequestCounter(requestsPerMinute) {
-  const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: WINDOW_SEC });
+export function createRequestCounter(maxRequestCount, windowSec = WINDOW_SEC) {
+  const limiter = new RateLimiterMemory({ points: maxRequestCount, duration: windowSec });
   return (key) =>
     limiter.consume(key).catch(({ msBeforeNext }) => {
       const retryAfterSec = Math.ceil(msBeforeNext / 1000);

@@ -1,0 +1,12 @@
+import { fakeHaptics } from './fakeHaptics';
+import { fakeLinks } from './fakeLinks';
+import { fakeLocation } from './fakeLocation';
+import { fakeNetwork } from './fakeNetwork';
+
+/** The fakes that need no browser, shared by the preview and Jest. Each is driven by its `state`. */
+export const fakeAdapters = {
+  haptics: fakeHaptics,
+  links: fakeLinks,
+  location: fakeLocation,
+  network: fakeNetwork,
+};

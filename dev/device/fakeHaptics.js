@@ -1,0 +1,10 @@
+import { createStore } from 'zustand';
+
+const state = createStore(() => ({ playedKinds: [] }));
+
+export const fakeHaptics = {
+  state,
+  playFeedback(kind) {
+    state.setState(({ playedKinds }) => ({ playedKinds: [...playedKinds, kind] }));
+  },
+};

@@ -1,0 +1,21 @@
+import { FakeMapView } from '../map/FakeMapView';
+import { fakeAdapters } from './fakeAdapters';
+
+// sessionStorage is per tab, so each tab holds its own sign-in.
+const tabStorage = {
+  getItem: async (key) => sessionStorage.getItem(key),
+  setItem: async (key, value) => sessionStorage.setItem(key, value),
+};
+
+for (const eventName of ['online', 'offline']) {
+  window.addEventListener(eventName, () => {
+    fakeAdapters.network.state.setState({ isOnline: navigator.onLine });
+  });
+}
+
+export const previewDevice = {
+  ...fakeAdapters,
+  MapView: FakeMapView,
+  secureStorage: tabStorage,
+  storage: tabStorage,
+};

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import express from 'express';
+import { createDatabaseIfAbsent, dropDatabase, getDatabaseUrl } from '../../dev/localDatabase.js';
+import { startDevServer } from '../../dev/startDevServer.js';
+import { readConfig } from '../../src/config.js';
+import { migrateDatabase } from '../../src/db/migrateDatabase.js';
+import { createLogger } from '../../src/logger.js';
+import { STARTER_MAP_DIRECTORY } from '../../src/map/mapDirectories.js';
+
+export const TEST_SESSION_SECRET = 'test-session-secret-of-32-characters';
+
+/** Creates a migrated throwaway database and returns its address. */
+export async function createTestDatabase() {
+  const databaseUrl = getDatabaseUrl(`trosi_test_${randomUUID().replaceAll('-', '')}`);
+  await createDatabaseIfAbsent(databaseUrl);
+  await migrateDatabase(databaseUrl);
+  return databaseUrl;
+}
+
+/**
+ * Starts the dev server on a free port, with the starter map and a database and upload directory
+ * that `stop` removes. It also serves the files of `staticDirectory`, when given.
+ */
+export async function startThrowawayServer({ staticDirectory } = {}) {
+  const config = readConfig({
+    DATABASE_URL: await createTestDatabase(),
+    DATABASE_POOL_SIZE: '6',
+    SESSION_SECRET: TEST_SESSION_SECRET,
+    USER_REQUESTS_PER_MINUTE: '100000',
+    ADDRESS_REQUESTS_PER_MINUTE: '100000',
+    UPLOAD_DIRECTORY: await mkdtemp(join(tmpdir(), 'trosi-uploads-')),
+    MAP_DIRECTORY: STARTER_MAP_DIRECTORY,
+  });
+  const server = await startDevServer({
+    config: { ...config, port: 0 },
+    logger: createLogger('error'),
+    middleware: staticDirectory ? [express.static(staticDirectory)] : [],
+  });
+
+  async function stop() {
+    await server.stop();
+    await dropDatabase(config.databaseUrl);
+    await rm(config.uploadDirectory, { recursive: true });
+  }
+
+  return { url: `http://127.0.0.1:${server.port}`, context: server.context, stop };
+}

@@ -1,0 +1,13 @@
+import { ScrollView } from 'react-native';
+
+/** The scrolling body of a Screen: padded, with its children 12 apart. */
+export function ScreenContent({ className = 'gap-3 p-4', ...scrollViewProps }) {
+  return (
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName={`grow ${className}`}
+      keyboardShouldPersistTaps="handled"
+      {...scrollViewProps}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { SecondaryText, Text } from './Text';
+
+/** @param {{ stats: { label: string, value: string, unit?: string }[] }} props */
+export function StatRow({ stats }) {
+  return (
+    <View className="flex-row">
+      {stats.map(({ label, value, unit }, index) => (
+        <View
+          key={label}
+          accessible
+          className={`flex-1 border-border px-1 ${index > 0 ? 'border-s' : ''}`}
+        >
+          <Text size={20} weight="bold" align="center">
+            {value}
+            {Boolean(unit) && <Text size={14} weight="bold">{` ${unit}`}</Text>}
+          </Text>
+          <SecondaryText align="center">{label}</SecondaryText>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { haptics } from './haptics';
+import { links } from './links';
+import { location } from './location';
+import { MapView } from './MapView';
+import { network } from './network';
+import { secureStorage } from './secureStorage';
+
+/** One adapter per native capability. `dev/device/` has a fake with the same interface for each. */
+export const phoneDevice = {
+  haptics,
+  links,
+  location,
+  MapView,
+  network,
+  secureStorage,
+  storage: AsyncStorage,
+};

@@ -1,0 +1,3 @@
+export function AdminNavigator() {
+  return null;
+}

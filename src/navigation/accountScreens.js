@@ -1,0 +1,2 @@
+/** The screens that every signed-in role has. */
+export const accountScreens = null;

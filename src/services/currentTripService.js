@@ -1,0 +1,55 @@
+import { socket } from '../api/socketClient';
+import { fetchActiveTrip, fetchTrip } from '../api/tripApi';
+import {
+  applyDriverLocation,
+  applyTrip,
+  getCurrentTrip,
+  useCurrentTripStore,
+} from '../store/currentTripStore';
+import { getCurrentUser } from '../store/sessionStore';
+import { logError } from '../utils/logError';
+import { isTripActive } from '../utils/tripStatus';
+import { queryClient } from './queryClient';
+import { registerRefresh } from './synchronizationService';
+
+/** The first key element of every query that an ended trip outdates, such as history and stats. */
+export const TRIPS_QUERY_KEY = 'trips';
+
+export async function refreshCurrentTrip() {
+  const role = getCurrentUser()?.role;
+  if (role !== 'customer' && role !== 'driver') return;
+
+  const { trip: activeTrip } = await fetchActiveTrip();
+  const shownTrip = getCurrentTrip();
+  if (activeTrip) applyTrip(activeTrip);
+  // The shown trip ended while its events were lost.
+  else if (isTripActive(shownTrip)) applyTrip(await fetchTrip(shownTrip.id));
+}
+
+/**
+ * Shows the trip that `sendCommand` resolves to. After a failure the trip is re-read, because the
+ * reply may have been lost or the trip may have changed.
+ *
+ * @param {() => Promise<import('../api/schema').Trip>} sendCommand
+ */
+export async function runTripCommand(sendCommand) {
+  try {
+    applyTrip(await sendCommand());
+  } catch (error) {
+    refreshCurrentTrip().catch((refreshError) => logError('refreshCurrentTrip', refreshError));
+    throw error;
+  }
+}
+
+export function startCurrentTripService() {
+  socket.on('trip:accepted', applyTrip);
+  socket.on('trip:status', applyTrip);
+  socket.on('trip:cancelled', applyTrip);
+  socket.on('driver:location', applyDriverLocation);
+  registerRefresh(refreshCurrentTrip);
+  useCurrentTripStore.subscribe(({ trip }, { trip: previousTrip }) => {
+    if (trip && !isTripActive(trip) && isTripActive(previousTrip)) {
+      queryClient.invalidateQueries({ queryKey: [TRIPS_QUERY_KEY] });
+    }
+  });
+}

@@ -1,0 +1,47 @@
+import { fakeApi } from '../../test/fakeApi';
+import { fakeSocket } from '../../test/fakeSocket';
+import { buildAcceptedTrip, buildCustomer, buildTrip } from '../../test/fixtures';
+import { testDevice } from '../../test/testDevice';
+import { flushPromises, setUpServices, signInAs } from '../../test/testServices';
+import { dismissEndedTrip, getCurrentTrip } from '../store/currentTripStore';
+import { endSession } from '../store/sessionStore';
+
+const COMPLETED_TRIP = buildAcceptedTrip({ status: 'completed', version: 4 });
+
+setUpServices();
+
+beforeEach(async () => {
+  signInAs(buildCustomer());
+  await flushPromises();
+  fakeSocket.emit('trip:accepted', buildAcceptedTrip());
+});
+
+it('keeps the higher version when events arrive out of order', () => {
+  fakeSocket.emit('trip:status', buildTrip({ version: 1 }));
+
+  expect(getCurrentTrip().status).toBe('accepted');
+});
+
+it('reads on reconnection a trip that completed while the socket was down', async () => {
+  fakeApi.setResponse('GET /trips/trip-1', COMPLETED_TRIP);
+
+  fakeSocket.emit('connect');
+  await flushPromises();
+
+  expect(getCurrentTrip().status).toBe('completed');
+});
+
+it('does not reopen a dismissed trip for a late event', () => {
+  fakeSocket.emit('trip:status', COMPLETED_TRIP);
+  dismissEndedTrip();
+
+  fakeSocket.emit('trip:status', buildAcceptedTrip({ status: 'started', version: 3 }));
+
+  expect(getCurrentTrip()).toBeNull();
+});
+
+it('removes the stored trip on sign-out', () => {
+  endSession();
+
+  expect(JSON.parse(testDevice.storage.state.getState().currentTrip).state).toEqual({ trip: null });
+});

@@ -1,0 +1,11 @@
+import { getFirstName } from './names';
+
+it.each([
+  ['منى السيد', 'منى'],
+  ['محمود عبد الله', 'محمود'],
+  ['عبد الرحمن حسن', 'عبد الرحمن'],
+  ['نور الدين علي', 'نور الدين'],
+  ['Mona', 'Mona'],
+])('takes the first name of %s', (fullName, expected) => {
+  expect(getFirstName(fullName)).toBe(expected);
+});

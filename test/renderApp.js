@@ -1,0 +1,30 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../src/App';
+import { fakeSocket } from './fakeSocket';
+import { testDevice } from './testDevice';
+import { flushPromises, signInAs } from './testServices';
+
+/** Renders the whole app, signed in as `user` when one is given. Needs `setUpServices()`. */
+export async function renderApp(user) {
+  if (user) signInAs(user);
+  render(<App device={testDevice} />);
+  await act(flushPromises);
+}
+
+export async function pressButton(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await act(flushPromises);
+}
+
+export async function emitServerEvent(eventName, payload) {
+  await act(async () => {
+    fakeSocket.emit(eventName, payload);
+    await flushPromises();
+  });
+}
+
+/** Presses the item without opening the drawer, whose animation does not run under Jest. */
+export async function openMenuItem(name) {
+  fireEvent.press(screen.getByLabelText(name, { includeHiddenElements: true }));
+  await act(flushPromises);
+}

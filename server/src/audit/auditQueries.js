@@ -1,3 +1,4 @@
+import { NEWEST_FIRST_CURSOR } from '../db/cursorPositions.js';
 import { createPage, PAGE_QUERY_LIMIT, parseCursor } from '../http/pagination.js';
 
 /** Records an administrator's action in the transaction that performs it. */
@@ -19,7 +20,7 @@ export async function listAdminActions(queryable, cursor) {
      LEFT JOIN users AS targets ON targets.id = target_id
      LEFT JOIN trips ON trips.id = target_id
      LEFT JOIN promotions ON promotions.id = target_id
-     WHERE $1::timestamptz IS NULL OR (actions.created_at, actions.id) < ($1, $2)
+     WHERE (actions.created_at, actions.id) < ${NEWEST_FIRST_CURSOR}
      ORDER BY actions.created_at DESC, actions.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
     [timestamp, id],
   );

@@ -26,6 +26,7 @@ export async function revokeUnverifiedSessions({ realtime }, transaction) {
   for (;;) {
     const userIds = await revokeSessionBatch(transaction);
     if (userIds.length === 0) return;
+    // Given a list of ids, Socket.IO disconnects them all with one message between processes.
     transaction.afterCommit(() => realtime.disconnectUser(userIds));
   }
 }

@@ -1,4 +1,5 @@
 import { CAIRO_TIME_ZONE } from '../db/cairoTime.js';
+import { NEWEST_FIRST_CURSOR } from '../db/cursorPositions.js';
 import { createPage, PAGE_QUERY_LIMIT, parseCursor } from '../http/pagination.js';
 
 const PROMOTION_COLUMNS = 'id, audience, title, body, valid_from, valid_to';
@@ -8,7 +9,7 @@ async function queryPromotionPage(queryable, { cursor, condition = 'true', value
   const position = parseCursor(cursor);
   const rows = await queryable.queryRows(
     `SELECT ${PROMOTION_COLUMNS}, created_at FROM promotions
-     WHERE ${condition} AND ($1::timestamptz IS NULL OR (created_at, id) < ($1, $2))
+     WHERE ${condition} AND (created_at, id) < ${NEWEST_FIRST_CURSOR}
      ORDER BY created_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
     [position.timestamp, position.id, ...values],
   );

@@ -1,9 +1,8 @@
 import { recordAdminAction } from '../audit/auditQueries.js';
-import { endSession } from '../auth/sessions.js';
 import { ApiError } from '../http/apiError.js';
-import { endActiveTrip, endAvailability, findActiveTrip } from '../trips/tripParticipation.js';
+import { endActiveTrip, findActiveTrip } from '../trips/tripParticipation.js';
 import { lockAccount, updateBlock } from './accountQueries.js';
-import { publishUserUpdate } from './userEvents.js';
+import { signOutDisabledUser } from './signOutDisabledUser.js';
 import { findUser } from './userQueries.js';
 
 /** A blocked customer's accepted trip continues, so that its driver can finish it and be paid. */
@@ -23,13 +22,9 @@ export function blockUser(context, { adminId, userId, reason }) {
     if (account.role === 'admin') throw new ApiError('admin_protected');
 
     await cancelTripOfBlockedUser(context, transaction, userId);
-    await endAvailability(context, transaction, userId);
     await updateBlock(transaction, userId, reason);
     await recordAdminAction(transaction, { adminId, action: 'block_user', targetId: userId });
-    // Published first, because ending the session closes the sockets.
-    const user = await publishUserUpdate(context, transaction, userId);
-    await endSession(context, transaction, userId);
-    return user;
+    return signOutDisabledUser(context, transaction, userId);
   });
 }
 

@@ -4,7 +4,7 @@ import { endSession } from '../auth/sessions.js';
 import { ApiError } from '../http/apiError.js';
 import { endActiveTrip, endAvailability, findActiveTrip } from '../trips/tripParticipation.js';
 import { lockAccount, updateDeletionRequest } from './accountQueries.js';
-import { publishUserUpdate } from './userEvents.js';
+import { signOutDisabledUser } from './signOutDisabledUser.js';
 import { findUser } from './userQueries.js';
 
 async function disableAccount(context, transaction, userId) {
@@ -36,10 +36,7 @@ export function recordDeletionRequest(context, { adminId, userId }) {
     await disableAccount(context, transaction, userId);
     const action = 'record_deletion_request';
     await recordAdminAction(transaction, { adminId, action, targetId: userId });
-    // Published first, because ending the session closes the sockets.
-    const user = await publishUserUpdate(context, transaction, userId);
-    await endSession(context, transaction, userId);
-    return user;
+    return signOutDisabledUser(context, transaction, userId);
   });
 }
 

@@ -34,6 +34,14 @@ function listCandidates(query, matches, origin) {
   return candidates;
 }
 
+/** The best exact match leads, so that nearer variants of its name cannot push it off the list. */
+function selectResults(query, candidates) {
+  const isExact = ({ name }) => name.key === query.key && !name.isAlias && !isTypeQuery(query);
+  const leaders = selectBestCandidates(candidates.filter(isExact), 1);
+  const others = candidates.filter(({ feature }) => feature !== leaders[0]?.candidate.feature);
+  return [...leaders, ...selectBestCandidates(others, MAX_RESULT_COUNT - leaders.length)];
+}
+
 /** Shows a matched Arabic alias, since people often know a street only by its former name. */
 function formatResultName({ feature, name }) {
   return name.isAlias && hasArabicLetter(name.text)
@@ -78,7 +86,7 @@ export function createPlaceSearch({ nameIndex, areas, describeFeature }) {
     if (words.length === 0) return [];
 
     const query = expandQuery(namesByTerm, words);
-    const selections = selectBestCandidates(findCandidates(query, near), MAX_RESULT_COUNT);
+    const selections = selectResults(query, findCandidates(query, near));
     return selections.map(({ candidate, point }) => {
       const name = formatResultName(candidate);
       return {

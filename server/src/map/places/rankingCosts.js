@@ -16,7 +16,7 @@ export const COSTS = {
   areaQualifier: 4.5,
   typo: 7,
   unmatchedQueryWord: { filler: 1.5, type: 4, specific: 12 },
-  unmatchedNameWord: { filler: 0.1, type: 0.1, specific: 0.3 },
+  unmatchedNameWord: { filler: 0.1, type: 0.3, specific: 0.3 },
   maxUnmatchedNameWords: 1,
 };
 

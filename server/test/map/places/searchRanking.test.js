@@ -37,13 +37,23 @@ describe('searchPlaces ranking', () => {
     expect(firstResult.distanceMeters).toBe(800);
   });
 
-  it('ranks a main road, typed with a synonym, before equally distant side streets', () => {
-    const results = searchFromOrigin('شارع الحرية', [
-      createRoad('شارع الحرية', [0, 2000], [100, 2000]),
-      createRoad('طريق الحرية', [0, -2000], [5000, -2000], { highway: 'primary' }),
+  it('ranks a distant exact name before a nearby main road that differs by an article', () => {
+    const results = searchFromOrigin('شارع نصر', [
+      createRoad('شارع النصر', [0, 0], [500, 0], { highway: 'primary' }),
+      createRoad('شارع نصر', [0, 9000], [100, 9000]),
     ]);
 
-    expect(getNames(results)).toEqual(['طريق الحرية', 'شارع الحرية']);
+    expect(getNames(results)).toEqual(['شارع نصر', 'شارع النصر']);
+  });
+
+  it('ranks a main road, typed with a synonym, right after the nearest exact name', () => {
+    const results = searchFromOrigin('شارع الحرية', [
+      createRoad('شارع الحرية', [0, 1000], [100, 1000]),
+      createRoad('شارع الحرية', [0, 2000], [100, 2000]),
+      createRoad('طريق الحرية', [0, -3000], [5000, -3000], { highway: 'primary' }),
+    ]);
+
+    expect(getNames(results)).toEqual(['شارع الحرية', 'طريق الحرية', 'شارع الحرية']);
   });
 
   it('lists the nearest places of a category for its type word alone', () => {

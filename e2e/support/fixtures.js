@@ -28,6 +28,7 @@ function initializePage({ initialFakeStates, storedSession }) {
 
 export const test = base.extend({
   workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
     async ({}, provide) => {
       const server = await startThrowawayServer({ staticDirectory: PREVIEW_BUILD_DIRECTORY });
       await provide(server);

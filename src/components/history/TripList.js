@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { fetchTrips } from '../../api/tripApi';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { TRIPS_QUERY_KEY } from '../../services/currentTripService';
+import { useCurrentUser } from '../../store/sessionStore';
 import { TripCard, TripCardSkeleton } from '../trip/TripCard';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
@@ -11,6 +12,7 @@ import { SkeletonList } from '../ui/Skeleton';
 export function TripList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCustomer = useCurrentUser().role === 'customer';
   const tripsQuery = usePagedQuery([TRIPS_QUERY_KEY, 'history'], fetchTrips);
 
   return (
@@ -19,7 +21,7 @@ export function TripList() {
       renderItem={(trip) => (
         <TripCard
           trip={trip}
-          personName={trip.driver?.name}
+          personName={isCustomer ? trip.driver?.name : trip.customer.name}
           onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
         />
       )}

@@ -1,26 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { TabbedScreen } from '../../components/history/TabbedScreen';
 import { TripList } from '../../components/history/TripList';
-import { Screen } from '../../components/ui/Screen';
-import { Tabs } from '../../components/ui/Tabs';
+import { PromotionList } from '../../components/promotion/PromotionList';
 
-export function TripHistoryScreen({ route, navigation }) {
+const COMPONENTS_BY_TAB = { trips: TripList, promotions: PromotionList };
+
+export function TripHistoryScreen() {
   const { t } = useTranslation();
-  const options = ['trips', 'promotions'].map((value) => ({
-    value,
-    label: t(`history:tabs.${value}`),
-  }));
-  return (
-    <Screen
-      title={t('history:title')}
-      subheader={
-        <Tabs
-          options={options}
-          value={route.params.tab}
-          onChange={(tab) => navigation.setParams({ tab })}
-        />
-      }
-    >
-      <TripList />
-    </Screen>
-  );
+  return <TabbedScreen title={t('history:title')} componentsByTab={COMPONENTS_BY_TAB} />;
 }

@@ -20,9 +20,9 @@ const DRAIN_INTERVAL_MS = 50;
  * @property {Awaited<ReturnType<import('./map/loadMap.js').loadMap>>} cityMap
  * @property {Awaited<ReturnType<typeof createSessionTokens>>} sessionTokens
  * @property {ReturnType<typeof createRequestLimits>} requestLimits
- * @property {ReturnType<typeof createRealtimeServer>} realtime
+ * @property {Awaited<ReturnType<typeof createRealtimeServer>>} realtime
  * @property {{ send: (phone: string, code: string) => Promise<void> }} otpSender
- * @property {{ send: Function, registerToken: Function }} pushGateway
+ * @property {import('./push/socketPushGateway.js').PushGateway} pushGateway
  */
 
 /**
@@ -43,7 +43,13 @@ export async function startServer({
   );
   const sessionTokens = await createSessionTokens(config.sessionSecret);
   const requestLimits = createRequestLimits(config);
-  const realtime = createRealtimeServer({ config, database, requestLimits, sessionTokens, logger });
+  const realtime = await createRealtimeServer({
+    config,
+    database,
+    requestLimits,
+    sessionTokens,
+    logger,
+  });
   const pushGateway = createPushGateway({ database, realtime, logger });
   /** @type {Context} */
   const context = {

@@ -1,6 +1,7 @@
 import { lockCaller } from '../auth/authentication.js';
 import { listOpenOffers } from '../dispatch/tripOfferQueries.js';
 import { ApiError } from '../http/apiError.js';
+import { createFieldError } from '../http/createFieldError.js';
 import { getTripDetails } from '../trips/tripDetails.js';
 import { assertInServiceArea } from '../trips/tripEstimate.js';
 import { endAvailability } from '../trips/tripParticipation.js';
@@ -8,11 +9,8 @@ import { findUser } from '../users/userQueries.js';
 import { markDriverAvailable, updateDriverPosition } from './driverQueries.js';
 
 async function startAvailability({ cityMap }, transaction, driverId, position) {
-  const fields = ['lat', 'lng'].filter((field) => position[field] === undefined);
-  if (fields.length > 0) {
-    const message = 'lat and lng are required when available is true';
-    throw new ApiError('invalid_request', { message, details: { fields } });
-  }
+  const missingField = ['lat', 'lng'].find((field) => position[field] === undefined);
+  if (missingField) throw createFieldError(missingField, 'is required when available is true');
   const isApproved = await markDriverAvailable(transaction, driverId, position);
   if (!isApproved) throw new ApiError('not_approved');
   assertInServiceArea(cityMap, position);

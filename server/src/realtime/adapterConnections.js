@@ -1,25 +1,23 @@
+import { EventEmitter } from 'node:events';
 import { createPool } from '../db/database.js';
 
 /**
- * The two methods of a pg.Pool that Socket.IO's PostgreSQL adapter calls: it listens on the client
- * from `connect`, and publishes through `query`. `onListenerRestored` is called when the adapter
- * connects again after an interruption, during which it missed the events of other processes.
+ * Provides the two methods of a pg.Pool that Socket.IO's PostgreSQL adapter calls: it listens on
+ * the client from `connect`, and publishes through `query`. `events` emits `listening` whenever the
+ * adapter gets a client, which it asks for again after losing one.
  */
-export function createAdapterConnections({ databaseUrl, logger, onListenerRestored }) {
+export function createAdapterConnections({ databaseUrl, logger }) {
   const listenerPool = createPool({ databaseUrl, poolSize: 1, logger });
   // With one connection, events leave in the order of their emission.
   const publisherPool = createPool({ databaseUrl, poolSize: 1, logger });
-  let wasInterrupted = false;
+  const events = new EventEmitter();
   let lastQuery;
 
   async function connect() {
     const client = await listenerPool.connect();
-    client.once('end', () => {
-      wasInterrupted = true;
-      // The adapter does not release a lost connection, which would exhaust the pool.
-      client.release(true);
-    });
-    if (wasInterrupted) onListenerRestored();
+    // The adapter does not release a lost connection, which would exhaust the pool.
+    client.once('end', () => client.release(true));
+    events.emit('listening');
     return client;
   }
 
@@ -34,5 +32,5 @@ export function createAdapterConnections({ databaseUrl, logger, onListenerRestor
     await Promise.all([listenerPool.end(), publisherPool.end()]);
   }
 
-  return { connect, query, close };
+  return { connect, query, events, close };
 }

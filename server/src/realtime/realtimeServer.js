@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { authenticateToken } from '../auth/authentication.js';
@@ -8,24 +9,25 @@ import { createAdapterConnections } from './adapterConnections.js';
 const MAX_CLIENT_MESSAGE_BYTES = 4_096;
 
 /** Each socket joins the room named by its user's id. */
-export function createRealtimeServer(dependencies) {
+export async function createRealtimeServer(dependencies) {
   const { config, logger } = dependencies;
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
   });
-  const connections = createAdapterConnections({
-    databaseUrl: config.databaseUrl,
-    logger,
-    // A client whose transport closes connects again, and then re-reads what it missed.
-    onListenerRestored: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
-  });
+  const connections = createAdapterConnections({ databaseUrl: config.databaseUrl, logger });
   io.adapter(
     createAdapter(connections, {
       errorHandler: (error) => logger.warn({ err: error }, 'Socket.IO adapter query failed'),
     }),
   );
+  await once(connections.events, 'listening');
+  // Other processes' events were lost while the adapter was not listening. A client whose transport
+  // closes connects again, and then re-reads its state.
+  connections.events.on('listening', () => {
+    io.sockets.sockets.forEach((socket) => socket.conn.close());
+  });
 
   io.use(async (socket, next) => {
     try {

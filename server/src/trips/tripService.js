@@ -10,6 +10,7 @@ import {
   findOfferState,
 } from '../dispatch/tripOfferQueries.js';
 import { ApiError } from '../http/apiError.js';
+import { createFieldError } from '../http/createFieldError.js';
 import { getTripDetails } from './tripDetails.js';
 import { publishTrip } from './tripEvents.js';
 import { assertNoActiveTrip, endActiveTrip } from './tripParticipation.js';
@@ -105,10 +106,7 @@ export function cancelTripAsDriver(context, caller, tripId, reason) {
     if (trip.driverId !== caller.id) throw new ApiError('not_found');
     if (trip.status === status) return getTripDetails(context, transaction, tripId);
     assertStatus(trip, 'accepted');
-    if (!reason) {
-      const message = 'reason is required when a driver cancels';
-      throw new ApiError('invalid_request', { message, details: { fields: ['reason'] } });
-    }
+    if (!reason) throw createFieldError('reason', 'is required when a driver cancels');
     return endActiveTrip(context, transaction, trip, { status, reason });
   });
 }

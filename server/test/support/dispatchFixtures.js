@@ -9,19 +9,30 @@ export async function updateSettings(server, columns) {
   );
 }
 
-/** Makes every order and offer `seconds` older. Drivers stay as recently seen as they were. */
-export async function backdateOrders(server, seconds) {
+/** Makes an order and its offers `seconds` older. Drivers stay as recently seen as they were. */
+export async function backdateOrder(server, trip, seconds) {
   await server.context.database.runTransaction(async (transaction) => {
-    const values = [`${seconds} seconds`];
+    const values = [trip.id, `${seconds} seconds`];
     await transaction.queryRows(
-      'UPDATE trips SET created_at = created_at - $1::interval, expires_at = expires_at - $1',
+      `UPDATE trips SET created_at = created_at - $2::interval, expires_at = expires_at - $2
+       WHERE id = $1`,
       values,
     );
     await transaction.queryRows(
-      'UPDATE trip_offers SET sent_at = sent_at - $1::interval, expires_at = expires_at - $1',
+      'SELECT FROM trip_offers WHERE trip_id = $1 ORDER BY driver_id FOR NO KEY UPDATE',
+      [trip.id],
+    );
+    await transaction.queryRows(
+      `UPDATE trip_offers SET sent_at = sent_at - $2::interval, expires_at = expires_at - $2
+       WHERE trip_id = $1`,
       values,
     );
   });
+}
+
+export async function backdateOrders(server, seconds) {
+  const trips = await server.context.database.queryRows('SELECT id FROM trips');
+  await Promise.all(trips.map((trip) => backdateOrder(server, trip, seconds)));
 }
 
 export async function runDispatchCycleAfter(server, seconds) {

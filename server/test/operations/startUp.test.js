@@ -5,7 +5,7 @@ import { createDatabaseIfAbsent, dropDatabase } from '../../dev/localDatabase.js
 import { STARTER_MAP_DIRECTORY } from '../../src/map/mapDirectories.js';
 import { setUpProductionServers } from '../support/productionServers.js';
 import { findFreePort } from '../support/serverProcess.js';
-import { createTestDatabaseUrl } from '../support/testServer.js';
+import { createTestDatabaseUrl } from '../support/throwawayServer.js';
 
 const { spawnServer } = setUpProductionServers();
 

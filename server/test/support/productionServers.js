@@ -9,7 +9,7 @@ import { createDatabase, createPool } from '../../src/db/database.js';
 import { createLogger } from '../../src/logger.js';
 import { STARTER_MAP_DIRECTORY } from '../../src/map/mapDirectories.js';
 import { findFreePort, spawnServerProcess } from './serverProcess.js';
-import { createTestDatabase, TEST_SESSION_SECRET } from './testServer.js';
+import { createTestDatabase, TEST_SESSION_SECRET } from './throwawayServer.js';
 
 /**
  * Lets one test file run production server processes on one throwaway database. The `context` of

@@ -20,9 +20,9 @@ export async function findFreePort() {
  * Runs the production entry point with only the variables of `environment`, and writes its output
  * to `logPath`. `exitCode` resolves when the process ends.
  */
-export function spawnServerProcess({ environment, logPath, nodeArguments = [] }) {
+export function spawnServerProcess({ environment, logPath }) {
   const logFile = openSync(logPath, 'w');
-  const child = spawn(process.execPath, [...nodeArguments, MAIN_PATH], {
+  const child = spawn(process.execPath, [MAIN_PATH], {
     env: environment,
     stdio: ['ignore', logFile, logFile],
   });

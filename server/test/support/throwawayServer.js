@@ -12,9 +12,13 @@ import { STARTER_MAP_DIRECTORY } from '../../src/map/mapDirectories.js';
 
 export const TEST_SESSION_SECRET = 'test-session-secret-of-32-characters';
 
+export function createTestDatabaseUrl() {
+  return getDatabaseUrl(`trosi_test_${randomUUID().replaceAll('-', '')}`);
+}
+
 /** Creates a migrated throwaway database and returns its address. */
 export async function createTestDatabase() {
-  const databaseUrl = getDatabaseUrl(`trosi_test_${randomUUID().replaceAll('-', '')}`);
+  const databaseUrl = createTestDatabaseUrl();
   await createDatabaseIfAbsent(databaseUrl);
   await migrateDatabase(databaseUrl);
   return databaseUrl;
@@ -22,9 +26,10 @@ export async function createTestDatabase() {
 
 /**
  * Starts the dev server on a free port, with the starter map and a database and upload directory
- * that `stop` removes. It also serves the files of `staticDirectory`, when given.
+ * that `stop` removes. It also serves the files of `staticDirectory`, when given. `variables` replace
+ * the default environment variables.
  */
-export async function startThrowawayServer({ staticDirectory } = {}) {
+export async function startThrowawayServer({ staticDirectory, variables } = {}) {
   const config = readConfig({
     DATABASE_URL: await createTestDatabase(),
     DATABASE_POOL_SIZE: '6',
@@ -33,6 +38,7 @@ export async function startThrowawayServer({ staticDirectory } = {}) {
     ADDRESS_REQUESTS_PER_MINUTE: '100000',
     UPLOAD_DIRECTORY: await mkdtemp(join(tmpdir(), 'trosi-uploads-')),
     MAP_DIRECTORY: STARTER_MAP_DIRECTORY,
+    ...variables,
   });
   const server = await startDevServer({
     config: { ...config, port: 0 },

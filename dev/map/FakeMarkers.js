@@ -2,9 +2,14 @@ import { divIcon, marker as createMarker } from 'leaflet';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Image } from 'react-native';
+import driverImage from '../../assets/source/markers/driver.svg';
+import dropoffImage from '../../assets/source/markers/dropoff.svg';
+import pickupImage from '../../assets/source/markers/pickup.svg';
 import { DRIVER_HALO_COLOR, DRIVER_HALO_RADII_METERS, MARKERS } from '../../src/constants/map';
 import { useAnimatedPosition } from '../../src/hooks/useAnimatedPosition';
 
+// Metro gives the browser only a PNG's 1x variant, which blurs on a high-density screen.
+const VECTOR_IMAGES = { driver: driverImage, dropoff: dropoffImage, pickup: pickupImage };
 // The preview's halo keeps the size that it has at street zoom.
 const HALO_METERS_PER_PIXEL = 2;
 const PIN_Z_INDEX_OFFSET = 1000;
@@ -39,11 +44,11 @@ function useLeafletMarker(map, kind, { lat, lng }) {
 }
 
 function MarkerImage({ kind, heading = 0, testID }) {
-  const { image, width, height } = MARKERS[kind];
+  const { width, height } = MARKERS[kind];
   return (
     <Image
       testID={testID}
-      source={image}
+      source={VECTOR_IMAGES[kind]}
       style={{ width, height, transform: [{ rotate: `${heading}deg` }] }}
     />
   );

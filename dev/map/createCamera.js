@@ -1,9 +1,6 @@
-import { bounds, point } from 'leaflet';
-import { CAMERA_DURATION_MS, FIT_MARGIN, STREET_ZOOM } from '../../src/constants/map';
-import { calculateFitCorners } from '../../src/utils/mapBounds';
-
-// Keeps the zoom finite when overlays cover nearly the whole map.
-const MIN_FIT_SIZE = 40;
+import { point } from 'leaflet';
+import { CAMERA_DURATION_MS, STREET_ZOOM } from '../../src/constants/map';
+import { calculateFitCamera } from '../../src/utils/mapBounds';
 
 /**
  * Gives a Leaflet map the padding behavior of Google Maps: the camera's center is the center of
@@ -35,23 +32,8 @@ export function createCamera(map, initialCenter) {
   }
 
   function calculateFitTarget(points) {
-    const extent = bounds(calculateFitCorners(points).map((corner) => map.project(corner, 0)));
-    const freeSize = map
-      .getSize()
-      .subtract([
-        FIT_MARGIN.left + FIT_MARGIN.right,
-        FIT_MARGIN.top + FIT_MARGIN.bottom + padding.top + padding.bottom,
-      ]);
-    const scale = Math.min(
-      Math.max(MIN_FIT_SIZE, freeSize.x) / extent.getSize().x,
-      Math.max(MIN_FIT_SIZE, freeSize.y) / extent.getSize().y,
-    );
-    const marginOffset = point(0, (FIT_MARGIN.bottom - FIT_MARGIN.top) / 2 / scale);
-    return {
-      center: map.unproject(extent.getCenter().add(marginOffset), 0),
-      zoom: Math.log2(scale),
-      points,
-    };
+    const { x: width, y: height } = map.getSize();
+    return { ...calculateFitCamera(points, { width, height, padding }), points };
   }
 
   map.setView(initialCenter, STREET_ZOOM);

@@ -6,7 +6,7 @@ export const STREET_ZOOM = 16;
 export const CAMERA_DURATION_MS = 400;
 
 /** Space around fitted points, inside the map's padding. `top` fits the height of a pin. */
-export const FIT_MARGIN = { top: 64, right: 48, bottom: 36, left: 48 };
+export const FIT_MARGIN = { top: 56, bottom: 32, side: 48 };
 
 export const ROUTE_WIDTH = 5;
 export const ROUTE_CASING_WIDTH = 9;

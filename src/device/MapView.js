@@ -5,7 +5,6 @@ import {
   CAMERA_DURATION_MS,
   DRIVER_HALO_COLOR,
   DRIVER_HALO_RADII_METERS,
-  FIT_MARGIN,
   MARKERS,
   ROUTE_CASING_WIDTH,
   ROUTE_WIDTH,
@@ -13,7 +12,7 @@ import {
 } from '../constants/map';
 import { colors } from '../constants/tokens';
 import { useAnimatedPosition } from '../hooks/useAnimatedPosition';
-import { calculateFitCorners } from '../utils/mapBounds';
+import { calculateFitCamera } from '../utils/mapBounds';
 import { MAP_STYLE } from './mapStyle';
 
 // Physical pixels on Android and meters on iOS.
@@ -27,8 +26,8 @@ function convertToPoint({ latitude, longitude }) {
   return { lat: latitude, lng: longitude };
 }
 
-function createStreetCamera(point) {
-  return { center: convertToCoordinate(point), zoom: STREET_ZOOM, heading: 0, pitch: 0 };
+function createCamera(center, zoom) {
+  return { center: convertToCoordinate(center), zoom, heading: 0, pitch: 0 };
 }
 
 function RouteLine({ coordinates, isApproximate }) {
@@ -127,23 +126,27 @@ export function MapView({
   accessibilityLabel,
 }) {
   const nativeMapRef = useRef(null);
+  const sizeRef = useRef({ width: 0, height: 0 });
   const [isReady, setIsReady] = useState(false);
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      fitPoints(points) {
-        const corners = calculateFitCorners(points).map(convertToCoordinate);
-        nativeMapRef.current.fitToCoordinates(corners, { edgePadding: FIT_MARGIN });
-      },
-      centerOn(point) {
-        nativeMapRef.current.animateCamera(createStreetCamera(point), {
-          duration: CAMERA_DURATION_MS,
-        });
-      },
-    }),
-    [],
-  );
+  function moveCamera(center, zoom) {
+    nativeMapRef.current.animateCamera(createCamera(center, zoom), {
+      duration: CAMERA_DURATION_MS,
+    });
+  }
+
+  useImperativeHandle(ref, () => ({
+    // `fitToCoordinates` has no maximum zoom, so adjacent points would hide every street.
+    fitPoints(points) {
+      const { center, zoom } = calculateFitCamera(points, { ...sizeRef.current, padding });
+      moveCamera(center, zoom);
+    },
+    centerOn: (point) => moveCamera(point, STREET_ZOOM),
+  }));
+
+  function handleLayout({ nativeEvent }) {
+    sizeRef.current = nativeEvent.layout;
+  }
 
   function handleMapReady() {
     setIsReady(true);
@@ -169,7 +172,7 @@ export function MapView({
       provider={PROVIDER_GOOGLE}
       customMapStyle={MAP_STYLE}
       userInterfaceStyle="light"
-      initialCamera={createStreetCamera(initialCenter)}
+      initialCamera={createCamera(initialCenter, STREET_ZOOM)}
       // Android dereferences a null GoogleMap when `mapPadding` changes before `onMapReady`.
       mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
       scrollEnabled={isInteractive}
@@ -180,6 +183,7 @@ export function MapView({
       moveOnMarkerPress={false}
       showsBuildings={false}
       showsIndoors={false}
+      onLayout={handleLayout}
       onMapReady={handleMapReady}
       onPress={handlePress}
       onPoiClick={handlePress}

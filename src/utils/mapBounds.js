@@ -1,5 +1,9 @@
-// About 330 m. Without a minimum, two adjacent points would zoom in until no street is visible.
-const MIN_FIT_SPAN_DEGREES = 0.003;
+import { FIT_MARGIN, STREET_ZOOM } from '../constants/map';
+
+// Web Mercator's scale at zoom 0, in both Google Maps and Leaflet.
+const PIXELS_PER_LNG_DEGREE = 256 / 360;
+// Keeps the zoom finite when overlays cover nearly the whole map.
+const MIN_FIT_SIZE = 40;
 
 /** Returns the `{ south, west, north, east }` of one or more `{ lat, lng }` points. */
 export function calculateBounds(points) {
@@ -13,13 +17,21 @@ export function calculateBounds(points) {
   };
 }
 
-/** Returns the south-west and north-east corners of the area that shows all of `points`. */
-export function calculateFitCorners(points) {
+/**
+ * Returns the `{ center, zoom }` that shows all of `points` inside `padding` and FIT_MARGIN, on a
+ * map of the given size. The zoom is at most STREET_ZOOM.
+ */
+export function calculateFitCamera(points, { width, height, padding }) {
   const { south, west, north, east } = calculateBounds(points);
-  const latMargin = Math.max(0, MIN_FIT_SPAN_DEGREES - (north - south)) / 2;
-  const lngMargin = Math.max(0, MIN_FIT_SPAN_DEGREES - (east - west)) / 2;
-  return [
-    { lat: south - latMargin, lng: west - lngMargin },
-    { lat: north + latMargin, lng: east + lngMargin },
-  ];
+  const middleLat = (south + north) / 2;
+  const pixelsPerLatDegree = PIXELS_PER_LNG_DEGREE / Math.cos((middleLat * Math.PI) / 180);
+  const freeWidth = width - 2 * FIT_MARGIN.side;
+  const freeHeight = height - padding.top - padding.bottom - FIT_MARGIN.top - FIT_MARGIN.bottom;
+  const scale = Math.min(
+    Math.max(MIN_FIT_SIZE, freeWidth) / ((east - west) * PIXELS_PER_LNG_DEGREE),
+    Math.max(MIN_FIT_SIZE, freeHeight) / ((north - south) * pixelsPerLatDegree),
+    2 ** STREET_ZOOM,
+  );
+  const latOffset = (FIT_MARGIN.top - FIT_MARGIN.bottom) / 2 / (pixelsPerLatDegree * scale);
+  return { center: { lat: middleLat + latOffset, lng: (west + east) / 2 }, zoom: Math.log2(scale) };
 }

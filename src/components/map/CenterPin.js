@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 const CLASS_NAMES = {
   pickup: { color: 'bg-primary', symbol: 'rounded-full' },
-  dropoff: { color: 'bg-danger', symbol: 'rounded-[3px]' },
+  dropoff: { color: 'bg-danger', symbol: 'rounded-xs' },
 };
 
 /**

@@ -2,6 +2,7 @@ import { decode } from '@googlemaps/polyline-codec';
 import { useImperativeHandle, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDevice } from '../../services/deviceService';
+import { findRemainingRoute } from '../../utils/remainingRoute';
 import { useMapCamera } from './useMapCamera';
 
 // About 2 m.
@@ -28,8 +29,12 @@ const CENTER_TOLERANCE_DEGREES = 0.00002;
  * @property {string} accessibilityLabel
  */
 
-function decodeRoute(polyline, isApproximate) {
-  return { coordinates: decode(polyline).map(([lat, lng]) => ({ lat, lng })), isApproximate };
+function decodeRoute(polyline, isApproximate, routeStart) {
+  const coordinates = decode(polyline).map(([lat, lng]) => ({ lat, lng }));
+  return {
+    coordinates: routeStart ? findRemainingRoute(coordinates, routeStart) : coordinates,
+    isApproximate,
+  };
 }
 
 function isSameCenter(first, second) {
@@ -39,7 +44,8 @@ function isSameCenter(first, second) {
 /**
  * The map that screens use. It fills its parent and keeps its content in view between `topInset`
  * and `bottomInset`, the measured heights of the screen's overlays. `polyline` is Google-encoded,
- * and `ref` has `centerOn(point)`. The other props are those of `MapViewProps`.
+ * and is drawn from its point nearest to `routeStart` when that is given. `ref` has
+ * `centerOn(point)`. The other props are those of `MapViewProps`.
  */
 export function TripMap({
   ref,
@@ -49,6 +55,7 @@ export function TripMap({
   hasDriverHalo = false,
   polyline,
   isApproximate = false,
+  routeStart,
   topInset = 0,
   bottomInset = 0,
   initialCenter,
@@ -61,8 +68,8 @@ export function TripMap({
   const { MapView } = getDevice();
   const reportedCenterRef = useRef(null);
   const route = useMemo(
-    () => (polyline ? decodeRoute(polyline, isApproximate) : undefined),
-    [polyline, isApproximate],
+    () => (polyline ? decodeRoute(polyline, isApproximate, routeStart) : undefined),
+    [polyline, isApproximate, routeStart],
   );
   const points = [pickup, dropoff, driver, ...(route?.coordinates ?? [])].filter(Boolean);
   const { viewRef, handleReady, handleUserPan, centerOn } = useMapCamera({

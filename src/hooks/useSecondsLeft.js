@@ -13,3 +13,8 @@ function subscribeToTicks(onTick) {
 export function useSecondsLeft(deadline) {
   return useSyncExternalStore(subscribeToTicks, () => Math.ceil(getRemainingMs(deadline) / 1000));
 }
+
+/** Whether the ISO `deadline` has passed on the server's clock. Renders only when that changes. */
+export function useHasPassed(deadline) {
+  return useSyncExternalStore(subscribeToTicks, () => getRemainingMs(deadline) === 0);
+}

@@ -1,19 +1,56 @@
 import { CustomerHomeScreen } from '../screens/customer/CustomerHomeScreen';
+import { CustomerSummaryScreen } from '../screens/customer/CustomerSummaryScreen';
+import { CustomerTripScreen } from '../screens/customer/CustomerTripScreen';
+import { OrderEndedScreen } from '../screens/customer/OrderEndedScreen';
+import { PinPickerScreen } from '../screens/customer/PinPickerScreen';
+import { PlaceSearchScreen } from '../screens/customer/PlaceSearchScreen';
+import { WaitingScreen } from '../screens/customer/WaitingScreen';
+import { useConfigStore } from '../store/configStore';
+import { useCurrentTrip } from '../store/currentTripStore';
 import { accountScreens } from './accountScreens';
 import { customerHistoryScreens } from './historyScreens';
 import { HomeDrawer } from './HomeDrawer';
 import { Stack, STACK_SCREEN_OPTIONS } from './stack';
 
+const ACTIVE_TRIP_ROUTE = { name: 'ActiveTrip', Screen: CustomerTripScreen };
+const ORDER_ENDED_ROUTE = { name: 'OrderEnded', Screen: OrderEndedScreen };
+
+// `cancelled_by_customer` has no screen: it returns to Home.
+const TRIP_ROUTE_BY_STATUS = {
+  searching: { name: 'Waiting', Screen: WaitingScreen },
+  accepted: ACTIVE_TRIP_ROUTE,
+  started: ACTIVE_TRIP_ROUTE,
+  completed: { name: 'TripSummary', Screen: CustomerSummaryScreen },
+  expired: ORDER_ENDED_ROUTE,
+  cancelled_by_driver: ORDER_ENDED_ROUTE,
+  cancelled_by_admin: ORDER_ENDED_ROUTE,
+};
+
 function CustomerDrawer() {
   return <HomeDrawer homeScreen={CustomerHomeScreen} />;
 }
 
+/** A trip's screen is the only route while it shows, so no back action can leave the trip. */
 export function CustomerNavigator() {
+  const trip = useCurrentTrip();
+  const hasServiceArea = useConfigStore((state) => state.config !== null);
+  const tripRoute = TRIP_ROUTE_BY_STATUS[trip?.status];
+  if (!hasServiceArea) return null;
+
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-      <Stack.Screen name="Drawer" component={CustomerDrawer} />
-      {customerHistoryScreens}
-      {accountScreens}
+      {tripRoute ? (
+        // As a prop, the trip keeps its last value in a screen that is animating out.
+        <Stack.Screen name={tripRoute.name}>{() => <tripRoute.Screen trip={trip} />}</Stack.Screen>
+      ) : (
+        <>
+          <Stack.Screen name="Drawer" component={CustomerDrawer} />
+          <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
+          <Stack.Screen name="PinPicker" component={PinPickerScreen} />
+          {customerHistoryScreens}
+          {accountScreens}
+        </>
+      )}
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,73 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { colors } from '../../constants/tokens';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
+import { joinDetails, splitAddress } from '../../utils/formatters';
+import { LoadNote } from '../trip/LoadNote';
+import { PersonRow } from '../trip/PersonRow';
+import { Plate } from '../trip/Plate';
+import { TripProgress } from '../trip/TripProgress';
+import { Money } from '../ui/Money';
+import { Heading, SecondaryText, Text } from '../ui/Text';
+import { DriverEta } from './DriverEta';
+
+function StatusHeader({ trip }) {
+  const { t } = useTranslation();
+  const nextStop = trip.status === 'started' ? trip.dropoff : trip.pickup;
+  const place = splitAddress(nextStop.address).title;
+  return (
+    <View className="flex-row items-center gap-3">
+      <View aria-live="polite" className="flex-1">
+        <Heading size={20}>{t(`customer:trip.title.${trip.status}`)}</Heading>
+        <SecondaryText numberOfLines={1}>
+          {t(`customer:trip.subtitle.${trip.status}`, { place })}
+        </SecondaryText>
+      </View>
+      <DriverEta />
+    </View>
+  );
+}
+
+function DriverCard({ driver }) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
+  return (
+    <PersonRow
+      name={driver.name}
+      isVerified={driver.verified}
+      avatarSize={isCompact ? 'small' : 'medium'}
+      subtitle={joinDetails(
+        driver.verified && !isCompact && t('customer:trip.verifiedDriver'),
+        t('customer:trip.tripCount', { count: driver.completedTripCount }),
+      )}
+      trailing={<Plate plate={driver.plate} />}
+    />
+  );
+}
+
+function CashFareRow({ fareEgp }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible className="flex-row items-center gap-3 rounded-field bg-page px-3.5 py-2">
+      <Banknote size={22} color={colors.success.DEFAULT} />
+      <Text weight="semibold" className="flex-1">
+        {t('customer:trip.cashFare')}
+      </Text>
+      <Money amount={fareEgp} />
+    </View>
+  );
+}
+
+/** The content of the sheet of an accepted or started trip. */
+export function ActiveTripDetails({ trip }) {
+  return (
+    <>
+      <StatusHeader trip={trip} />
+      <TripProgress status={trip.status} />
+      <DriverCard driver={trip.driver} />
+      <LoadNote note={trip.loadNote} />
+      <CashFareRow fareEgp={trip.fareEgp} />
+    </>
+  );
+}

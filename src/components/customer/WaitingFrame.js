@@ -1,0 +1,40 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../constants/tokens';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
+import { Gradient } from '../ui/Gradient';
+import { OfflineBanner } from '../ui/OfflineBanner';
+import { ScreenStatusBar } from '../ui/ScreenStatusBar';
+import { TripRouteMap } from './TripRouteMap';
+
+const MAP_HEIGHT_RATIO = 0.36;
+const FADE_HEIGHT = 120;
+const FADE_COLORS = [`${colors.primary.DEFAULT}00`, colors.primary.DEFAULT];
+const CONTENT_OVERLAP = 60;
+
+/** The trip's map fading into the blue behind `children`. A short phone has no room for the map. */
+export function WaitingFrame({ trip, children }) {
+  const insets = useSafeAreaInsets();
+  const hasMap = !useIsCompactScreen();
+  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+
+  return (
+    <View className="flex-1 bg-primary" style={{ paddingBottom: insets.bottom }}>
+      <ScreenStatusBar isLight={!hasMap} />
+      <View className="absolute inset-0">
+        {hasMap && (
+          <View className="justify-end" style={{ height: mapHeight }}>
+            <TripRouteMap trip={trip} topInset={insets.top} bottomInset={CONTENT_OVERLAP} />
+            <LinearGradient colors={FADE_COLORS} style={{ height: FADE_HEIGHT }} />
+          </View>
+        )}
+        <Gradient variant="vertical" className="flex-1" />
+      </View>
+      <View style={{ paddingTop: insets.top, minHeight: hasMap ? mapHeight - CONTENT_OVERLAP : 0 }}>
+        <OfflineBanner />
+      </View>
+      <View className="flex-1 gap-3 px-5 py-4">{children}</View>
+    </View>
+  );
+}

@@ -12,6 +12,11 @@
   outline: none;
 }
 
+/* A multiline TextInput grows with its text. */
+#phone textarea {
+  field-sizing: content;
+}
+
 #phone * {
   scrollbar-width: none;
 }

@@ -1,0 +1,56 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowCardsSkeleton } from '../../components/admin/RowCardsSkeleton';
+import { UserRow } from '../../components/admin/UserRow';
+import { UserStatusBadge } from '../../components/admin/UserStatusBadge';
+import { ListCard } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { PagedList } from '../../components/ui/PagedList';
+import { Screen } from '../../components/ui/Screen';
+import { SearchField } from '../../components/ui/SearchField';
+import { useUserSearchQuery } from '../../hooks/useAdminQueries';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+
+export function UsersScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const usersQuery = useUserSearchQuery(useDebouncedValue(searchText.trim()));
+
+  return (
+    <Screen
+      title={t('admin:users.title')}
+      subheader={
+        <SearchField
+          label={t('admin:users.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+          className="px-4 pb-3"
+        />
+      }
+    >
+      <PagedList
+        query={usersQuery}
+        renderItem={(user) => (
+          <ListCard>
+            <UserRow
+              user={user}
+              trailing={<UserStatusBadge user={user} />}
+              hasChevron={false}
+              onPress={() => navigation.navigate('UserDetail', { userId: user.id })}
+            />
+          </ListCard>
+        )}
+        skeleton={<RowCardsSkeleton />}
+        emptyState={
+          <EmptyState
+            icon={SearchX}
+            title={t('admin:users.emptyTitle')}
+            message={t('admin:users.emptyMessage')}
+          />
+        }
+        errorTitle={t('admin:users.errorTitle')}
+      />
+    </Screen>
+  );
+}

@@ -1,3 +1,4 @@
+import { fakeCamera } from './fakeCamera';
 import { fakeHaptics } from './fakeHaptics';
 import { fakeLinks } from './fakeLinks';
 import { fakeLocation } from './fakeLocation';
@@ -5,6 +6,7 @@ import { fakeNetwork } from './fakeNetwork';
 
 /** The fakes that need no browser, shared by the preview and Jest. Each is driven by its `state`. */
 export const fakeAdapters = {
+  camera: fakeCamera,
   haptics: fakeHaptics,
   links: fakeLinks,
   location: fakeLocation,

@@ -1,5 +1,6 @@
 import { FakeMapView } from '../map/FakeMapView';
 import { fakeAdapters } from './fakeAdapters';
+import { previewCamera } from './previewCamera';
 
 // sessionStorage is per tab, so each tab holds its own sign-in.
 const tabStorage = {
@@ -15,6 +16,7 @@ for (const eventName of ['online', 'offline']) {
 
 export const previewDevice = {
   ...fakeAdapters,
+  camera: previewCamera,
   MapView: FakeMapView,
   secureStorage: tabStorage,
   storage: tabStorage,

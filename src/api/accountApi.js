@@ -14,7 +14,12 @@ export const sendOtp = (phone) => httpClient.post('/auth/otp', { phone });
 /** @type {(request: LoginRequest) => Promise<{ token: string, user: User }>} */
 export const logIn = (request) => httpClient.post('/auth/login', request);
 
-export const logOut = () => httpClient.post('/auth/logout');
+/** Revokes the `token` of a session that has ended locally. A 401 or 403 means it already was. */
+export const logOut = (token) =>
+  httpClient.post('/auth/logout', undefined, {
+    headers: { Authorization: `Bearer ${token}` },
+    validateStatus: (status) => [204, 401, 403].includes(status),
+  });
 
 /** @returns {Promise<User>} */
 export const fetchCurrentUser = () => httpClient.get('/me');

@@ -3,6 +3,7 @@ import { startConnectionService } from './connectionService';
 import { startCurrentTripService } from './currentTripService';
 import { setDevice } from './deviceService';
 import { startSessionService } from './sessionService';
+import { startVerificationService } from './verificationService';
 
 let startup;
 
@@ -10,6 +11,7 @@ async function runStartup(device) {
   setDevice(device);
   await hydrateStores(device);
   startSessionService();
+  startVerificationService();
   startCurrentTripService();
   // Last, since connecting runs the refreshes that the other services registered.
   startConnectionService();

@@ -15,6 +15,7 @@ import { Gradient } from '../ui/Gradient';
 import { ScreenContent } from '../ui/ScreenContent';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { BecomeDriverCard } from './BecomeDriverCard';
 
 const ACCOUNT_ITEMS = [
   { labelKey: 'account:menu.support', icon: Headset, routeName: 'Support' },
@@ -55,6 +56,7 @@ export function DrawerMenu({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
+  if (!user) return null;
 
   function openRoute(routeName, params) {
     navigation.closeDrawer();
@@ -91,6 +93,11 @@ export function DrawerMenu({ navigation }) {
             </Text>
           </Touchable>
         ))}
+        {user.role === 'customer' && (
+          <View className="grow justify-end px-4 pb-1 pt-3">
+            <BecomeDriverCard />
+          </View>
+        )}
       </ScreenContent>
     </View>
   );

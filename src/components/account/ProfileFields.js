@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import constraints from '../../api/constraints.json';
+import { FormTextField } from '../ui/TextField';
+
+const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
+
+/** @param {{ form: ReturnType<typeof import('../../hooks/useProfileForm').useProfileForm> }} props */
+export function ProfileFields({ form: { control, hasPlate, setFocus, submitForm } }) {
+  const { t } = useTranslation();
+
+  function getFieldProps(name) {
+    const { maxLength } = constraints.ProfileUpdate[name];
+    return {
+      control,
+      name,
+      label: t(`account:profile.${name}.label`),
+      placeholder: t(`account:profile.${name}.placeholder`),
+      rules: {
+        maxLength: { value: maxLength, message: t('account:profile.tooLong', { maxLength }) },
+        validate: (text) =>
+          LETTER_OR_DIGIT_PATTERN.test(text) || t(`account:profile.${name}.required`),
+      },
+    };
+  }
+
+  return (
+    <>
+      <FormTextField
+        {...getFieldProps('name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint={hasPlate ? 'next' : 'done'}
+        submitBehavior="submit"
+        onSubmitEditing={hasPlate ? () => setFocus('plate') : submitForm}
+      />
+      {hasPlate && (
+        <FormTextField
+          {...getFieldProps('plate')}
+          autoCorrect={false}
+          enterKeyHint="done"
+          onSubmitEditing={submitForm}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { colors } from '../../constants/tokens';
+import { useDeletionRequest, useRoleSwitch } from '../../hooks/useAccountActions';
+import { signOut } from '../../services/accountService';
+import { requestConfirmation } from '../../store/confirmationStore';
+import { getCurrentTrip } from '../../store/currentTripStore';
+import { clearSavedPhone } from '../../store/signInStore';
+import { showToast } from '../../store/toastStore';
+import { isTripActive } from '../../utils/tripStatus';
+import { ListRow } from '../ui/ListRow';
+
+function AccountActionRow({ action: { startAction, isPending }, ...rowProps }) {
+  return (
+    <ListRow
+      aria-label={rowProps.title}
+      aria-busy={isPending}
+      disabled={isPending}
+      onPress={startAction}
+      hasChevron={!isPending}
+      trailing={isPending && <ActivityIndicator color={colors.primary.DEFAULT} />}
+      {...rowProps}
+    />
+  );
+}
+
+export function RoleSwitchRow({ currentRole }) {
+  const { t } = useTranslation();
+  const targetRole = currentRole === 'driver' ? 'customer' : 'driver';
+  const roleSwitch = useRoleSwitch(targetRole);
+  return (
+    <AccountActionRow
+      action={roleSwitch}
+      icon={ArrowLeftRight}
+      title={t('account:roleSwitch.action')}
+      subtitle={t(`account:roleSwitch.${targetRole}.description`)}
+    />
+  );
+}
+
+export function DeletionRow() {
+  const { t } = useTranslation();
+  const deletionRequest = useDeletionRequest();
+  return (
+    <AccountActionRow
+      action={deletionRequest}
+      icon={Trash}
+      tone="danger"
+      title={t('account:deletion.action')}
+      subtitle={t('account:deletion.description')}
+    />
+  );
+}
+
+export function SavedPhoneRow() {
+  const { t } = useTranslation();
+
+  function handlePress() {
+    clearSavedPhone();
+    showToast(t('account:savedPhone.cleared'), 'success');
+  }
+
+  return (
+    <ListRow
+      icon={Smartphone}
+      aria-label={t('account:savedPhone.action')}
+      title={t('account:savedPhone.action')}
+      subtitle={t('account:savedPhone.description')}
+      hasChevron={false}
+      onPress={handlePress}
+    />
+  );
+}
+
+export function SignOutRow() {
+  const { t } = useTranslation();
+
+  async function handlePress() {
+    const isConfirmed = await requestConfirmation({
+      icon: LogOut,
+      title: t('account:signOut.title'),
+      message: isTripActive(getCurrentTrip())
+        ? t('account:signOut.activeTrip')
+        : t('account:signOut.message'),
+      confirmLabel: t('account:signOut.confirm'),
+    });
+    if (isConfirmed) signOut();
+  }
+
+  return (
+    <ListRow
+      icon={LogOut}
+      tone="neutral"
+      title={t('account:signOut.action')}
+      onPress={handlePress}
+    />
+  );
+}

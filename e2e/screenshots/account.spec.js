@@ -1,0 +1,50 @@
+import { createCustomer, createDriver } from '../../server/test/support/userFixtures.js';
+import { getField, openSignIn, runSql, submitPhone } from '../support/accountActions.js';
+import { getButton, getVisibleText, openMenuItem } from '../support/actions.js';
+import { captureScreen } from '../support/captureScreen.js';
+import { expect, test } from '../support/fixtures.js';
+
+const LONGEST_NAME = 'عبد الرحمن محمد عبد الفتاح إبراهيم مصطفى الشرقاوي السكندري';
+
+test('drawer and customer settings', async ({ server, openApp }) => {
+  const { localPhone } = await createCustomer(server);
+  const page = await openSignIn(openApp);
+  await submitPhone(page, localPhone);
+  await getButton(page, 'القائمة').click();
+  await expect(getButton(page, 'عندك تروسيكل؟')).toBeInViewport();
+  await captureScreen(page, 'account-drawer');
+
+  await getButton(page, 'الإعدادات').click();
+  await captureScreen(page, 'account-settings-customer');
+
+  await getButton(page, 'طلب حذف البيانات').click();
+  await expect(getButton(page, 'احذف حسابي')).toBeInViewport();
+  await captureScreen(page, 'account-settings-deletion');
+});
+
+test('driver settings', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createDriver(server, { name: LONGEST_NAME }) });
+  await openMenuItem(page, 'الإعدادات');
+  await captureScreen(page, 'account-settings-driver-long-name');
+
+  await getButton(page, `تعديل بيانات ${LONGEST_NAME}`).click();
+  await getField(page, 'الاسم').fill('محمود عبد الله');
+  await captureScreen(page, 'account-profile-edit');
+
+  await getButton(page, 'حفظ التغييرات').click();
+  await expect(getButton(page, 'احفظ وابعت للمراجعة')).toBeInViewport();
+  await captureScreen(page, 'account-profile-warning');
+});
+
+test('support', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createCustomer(server) });
+  await openMenuItem(page, 'الدعم والتعاقدات');
+  await getButton(page, 'كلّم الدعم الفني').waitFor();
+  await captureScreen(page, 'account-support');
+
+  await runSql(server, 'UPDATE settings SET support_number = NULL, contracting_number = NULL');
+  await page.reload();
+  await openMenuItem(page, 'الدعم والتعاقدات');
+  await getVisibleText(page, 'أرقام الدعم لسه مش متاحة').waitFor();
+  await captureScreen(page, 'account-support-empty');
+});

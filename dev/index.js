@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { View } from 'react-native';
 import { App } from '../src/App';
+import { registerBackgroundHandlers } from '../src/services/backgroundHandlers';
 import { previewDevice } from './device/previewDevice';
 import './preview.css';
 
@@ -11,6 +12,8 @@ for (const [name, state] of Object.entries(globalThis.initialFakeStates ?? {})) 
   previewDevice[name].state.setState(state);
 }
 globalThis.fakeDevice = previewDevice;
+
+registerBackgroundHandlers(previewDevice);
 
 function PreviewApp() {
   return (

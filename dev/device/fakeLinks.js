@@ -12,4 +12,7 @@ export const fakeLinks = {
   state,
   openUrl,
   openAppSettings: () => openUrl('app-settings:'),
+  openLocationSettings: () => openUrl('location-settings:'),
+  openFullScreenAlertSettings: () => openUrl('full-screen-alert-settings:'),
+  openNavigation: ({ lat, lng }) => openUrl(`google.navigation:q=${lat},${lng}`),
 };

@@ -1,6 +1,21 @@
 import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { colors } from '../constants/tokens';
+import { i18n } from '../i18n';
+import { logError } from '../utils/logError';
 
 const LAST_KNOWN_MAX_AGE_MS = 10 * 60_000;
+const TRACKING_TASK_NAME = 'driver-location';
+
+const TRACKING_OPTIONS = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: 5_000,
+  // Android requires both intervals to pass, so any distance would silence a parked driver.
+  distanceInterval: 0,
+  // The iOS implementation defaults this to true, against its documentation.
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+};
 
 /**
  * `denied` can still be prompted for; `blocked` can be changed only in the system settings.
@@ -20,8 +35,8 @@ function convertToPosition({ coords, mocked }) {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
-    // iOS reports an unknown heading as -1.
-    heading: coords.heading >= 0 ? coords.heading : null,
+    // iOS reports an unknown heading as -1, and Android as 0 with a speed of 0.
+    heading: coords.heading >= 0 && coords.speed > 0 ? coords.heading : null,
     isMocked: mocked === true,
   };
 }
@@ -43,5 +58,47 @@ export const location = {
     return convertToPosition(
       await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
     );
+  },
+  async getBackgroundPermission() {
+    return convertToPermissionStatus(await Location.getBackgroundPermissionsAsync());
+  },
+  /** Needs the foreground permission first. */
+  async requestBackgroundPermission() {
+    return convertToPermissionStatus(await Location.requestBackgroundPermissionsAsync());
+  },
+  /** A grant of approximate location also has the status `granted`. */
+  async isPrecise() {
+    const { android, ios } = await Location.getForegroundPermissionsAsync();
+    return android?.accuracy === 'fine' || ios?.accuracy === 'full';
+  },
+  /** Whether the phone's location switch is on. */
+  isEnabled: () => Location.hasServicesEnabledAsync(),
+  /**
+   * Call it at the top level of the entry point: the system runs the task with no screen mounted.
+   *
+   * @param {(position: Position) => Promise<void>} handlePosition
+   */
+  setTrackingHandler(handlePosition) {
+    defineTask(TRACKING_TASK_NAME, async ({ data, error }) => {
+      if (error) logError('Location tracking', error);
+      else await handlePosition(convertToPosition(data.locations.at(-1)));
+    });
+  },
+  /** Starts or restarts tracking. On Android it rejects while the app is in the background. */
+  startTracking({ shouldStopWithApp }) {
+    return Location.startLocationUpdatesAsync(TRACKING_TASK_NAME, {
+      ...TRACKING_OPTIONS,
+      foregroundService: {
+        notificationTitle: i18n.t('driver:notifications.trackingTitle'),
+        notificationBody: i18n.t('driver:notifications.trackingBody'),
+        notificationColor: colors.primary.DEFAULT,
+        killServiceOnDestroy: shouldStopWithApp,
+      },
+    });
+  },
+  async stopTracking() {
+    if (await Location.hasStartedLocationUpdatesAsync(TRACKING_TASK_NAME)) {
+      await Location.stopLocationUpdatesAsync(TRACKING_TASK_NAME);
+    }
   },
 };

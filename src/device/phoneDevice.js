@@ -5,6 +5,7 @@ import { links } from './links';
 import { location } from './location';
 import { MapView } from './MapView';
 import { network } from './network';
+import { notifications } from './notifications';
 import { secureStorage } from './secureStorage';
 
 /** One adapter per native capability. `dev/device/` has a fake with the same interface for each. */
@@ -15,6 +16,7 @@ export const phoneDevice = {
   location,
   MapView,
   network,
+  notifications,
   secureStorage,
   storage: AsyncStorage,
 };

@@ -2,6 +2,7 @@ import { hydrateStores } from '../store/persistedStore';
 import { startConnectionService } from './connectionService';
 import { startCurrentTripService } from './currentTripService';
 import { setDevice } from './deviceService';
+import { startDriverServices } from './driver/driverServices';
 import { startSessionService } from './sessionService';
 import { startVerificationService } from './verificationService';
 
@@ -13,6 +14,7 @@ async function runStartup(device) {
   startSessionService();
   startVerificationService();
   startCurrentTripService();
+  startDriverServices();
   // Last, since connecting runs the refreshes that the other services registered.
   startConnectionService();
 }

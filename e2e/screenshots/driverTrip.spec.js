@@ -1,0 +1,89 @@
+import { setPositionAge } from '../../server/test/support/dispatchFixtures.js';
+import {
+  createPointNearPickup,
+  createTrip,
+  orderTrip,
+  PICKUP,
+} from '../../server/test/support/tripFixtures.js';
+import { createAdmin, createCustomer } from '../../server/test/support/userFixtures.js';
+import { getButton, getVisibleText, setFakeState } from '../support/actions.js';
+import { captureScreen } from '../support/captureScreen.js';
+import { openAvailableDriver } from '../support/driverActions.js';
+import { expect, test } from '../support/fixtures.js';
+
+const LOAD_NOTE = 'ثلاجة و3 كراتين، الدور الأرضي';
+const LONGEST_ORDER = {
+  pickup: { ...PICKUP, address: 'مستشفى الجامعة الجديد للطوارئ والحوادث، شارع فوزي معاذ، سموحة' },
+  dropoff: { lat: 31.3, lng: 30.09, address: 'الأكاديمية العربية للعلوم والنقل البحري، أبو قير' },
+  loadNote: 'دولاب كبير 3 ضلف وغسالة وبوتاجاز و6 كراتين، الدور الخامس من غير أسانسير. '
+    .repeat(3)
+    .slice(0, 200),
+};
+const NEARBY_LOCATION = { position: createPointNearPickup(400) };
+
+async function captureState(page, expectedText, name) {
+  await expect(getVisibleText(page, expectedText)).toBeVisible();
+  await captureScreen(page, `driver-${name}`);
+}
+
+test('incoming order', async ({ server, openApp }) => {
+  const { page } = await openAvailableDriver({ server, openApp });
+
+  await orderTrip(await createCustomer(server), { loadNote: LOAD_NOTE });
+
+  await captureState(page, 'طلب جديد', 'order-single');
+});
+
+test('several incoming orders', async ({ server, openApp }) => {
+  const { page } = await openAvailableDriver({ server, openApp });
+
+  await orderTrip(await createCustomer(server), LONGEST_ORDER);
+  await orderTrip(await createCustomer(server));
+
+  await captureState(page, 'طلب 1 من 2', 'order-several-longest');
+});
+
+test('driver trip from acceptance to cash', async ({ server, openApp }) => {
+  const { driver } = await createTrip(server, 'accepted', { loadNote: LOAD_NOTE });
+  const page = await openApp({ user: driver, fakeStates: { location: NEARBY_LOCATION } });
+  await captureState(page, 'روح للعميل · 400 متر', 'trip-accepted');
+
+  await getButton(page, 'ابدأ المشوار').click();
+  await captureState(page, 'روح لمكان الوصول', 'trip-started');
+
+  await getButton(page, 'إنهاء المشوار').click();
+  await captureState(page, 'وصلت وخلّصت المشوار؟', 'trip-confirmation');
+
+  await getButton(page, 'أيوه، المشوار خلص').click();
+  await captureState(page, 'استلم من العميل كاش', 'trip-completed');
+});
+
+test('driver trip with a problem', async ({ server, openApp }) => {
+  const { driver, trip } = await createTrip(server, 'accepted');
+  const page = await openApp({ user: driver, fakeStates: { location: NEARBY_LOCATION } });
+
+  await getButton(page, 'فيه مشكلة في المشوار؟').click();
+  await captureState(page, 'كلّم الدعم الفني', 'trip-problem');
+
+  await getVisibleText(page, 'إلغاء المشوار').click();
+  await page.getByRole('radio', { name: 'العميل مش موجود' }).click();
+  await captureState(page, 'إيه سبب الإلغاء؟', 'trip-cancel-reason');
+
+  const { api } = await createAdmin(server);
+  await api.post(`/admin/trips/${trip.id}/cancel`).send({ reason: 'بطلب من العميل' }).expect(200);
+  await captureState(page, 'الإدارة لغت المشوار', 'trip-cancelled-by-admin');
+});
+
+test('driver trip with the longest texts and no signal', async ({ server, openApp }) => {
+  const customer = await createCustomer(server, { name: 'فاطمة الزهراء عبد الرحمن عبد المقصود' });
+  const { driver } = await createTrip(server, 'accepted', { customer, ...LONGEST_ORDER });
+  const page = await openApp({ user: driver, fakeStates: { location: { isEnabled: false } } });
+  await expect(getButton(page, 'ابدأ المشوار')).toBeVisible();
+
+  await setFakeState(page, 'network', { isOnline: false });
+  await captureState(page, 'مفيش إنترنت', 'trip-longest-offline');
+
+  await setFakeState(page, 'network', { isOnline: true });
+  await setPositionAge(server, driver, 31 * 60);
+  await captureState(page, 'المشوار اتلغى تلقائي', 'trip-cancelled-by-expiry');
+});

@@ -12,7 +12,7 @@ const state = createStore(() => ({
   shownAlerts: [],
   /** The trips whose alerts are sounding now. */
   alertingTripIds: [],
-  message: null,
+  messages: [],
 }));
 
 let actionHandler;
@@ -31,8 +31,9 @@ export const fakeNotifications = {
       alertingTripIds: alertingTripIds.filter((alertingTripId) => alertingTripId !== tripId),
     }));
   },
-  showMessage: async (message) => state.setState({ message }),
-  cancelMessage: async () => state.setState({ message: null }),
+  showMessage: async (message) =>
+    state.setState(({ messages }) => ({ messages: [...messages, message] })),
+  cancelMessages: async () => state.setState({ messages: [] }),
   setActionHandler(handleAction) {
     actionHandler = handleAction;
   },

@@ -15,7 +15,7 @@ import { i18n } from '../i18n';
 const ALERT_CHANNEL_ID = 'trip_offers_v1';
 const MESSAGE_CHANNEL_ID = 'driver_messages_v1';
 const ALERT_CATEGORY_ID = 'trip_offer';
-const MESSAGE_NOTIFICATION_ID = 'driver_message';
+const MESSAGE_ID_PREFIX = 'message:';
 // Notifee requires an even count of positive durations.
 const VIBRATION_PATTERN_MS = [200, 800, 200, 800];
 const ANDROID_14_API_LEVEL = 34;
@@ -95,7 +95,6 @@ async function showAlert({ tripId, sentAt, title, body, timeoutMs }) {
   });
 }
 
-/** Shows a plain notification, which replaces the previous one. */
 async function showMessage(message) {
   await notifee.createChannel({
     id: MESSAGE_CHANNEL_ID,
@@ -104,11 +103,17 @@ async function showMessage(message) {
     sound: 'default',
   });
   await notifee.displayNotification({
-    id: MESSAGE_NOTIFICATION_ID,
+    id: MESSAGE_ID_PREFIX + message,
     body: message,
     android: createAndroidOptions(MESSAGE_CHANNEL_ID, message),
     ios: { sound: 'default' },
   });
+}
+
+async function cancelMessages() {
+  for (const { id } of await notifee.getDisplayedNotifications()) {
+    if (id?.startsWith(MESSAGE_ID_PREFIX)) await notifee.cancelDisplayedNotification(id);
+  }
 }
 
 /**
@@ -139,7 +144,7 @@ export const notifications = {
   showAlert,
   cancelAlert: (tripId) => notifee.cancelDisplayedNotification(tripId),
   showMessage,
-  cancelMessage: () => notifee.cancelDisplayedNotification(MESSAGE_NOTIFICATION_ID),
+  cancelMessages,
   setActionHandler,
   hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
   /** Resolves to false with no prompt once the system allows no more prompts. */

@@ -49,6 +49,6 @@ export async function warnDriver(message) {
 export function startNotificationService() {
   // The screens show the current state, which an earlier message could contradict.
   AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') updateNotifications(({ cancelMessage }) => cancelMessage());
+    if (appState === 'active') updateNotifications(({ cancelMessages }) => cancelMessages());
   });
 }

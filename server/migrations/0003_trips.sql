@@ -10,6 +10,14 @@ CREATE TABLE trips (
   )),
   customer_id uuid NOT NULL REFERENCES users,
   driver_id uuid REFERENCES users,
+  -- Set only while the trip is active. A lookup by these has one usable index, whereas a condition
+  -- on status lets the planner scan any index of active trips.
+  active_customer_id uuid GENERATED ALWAYS AS (
+    CASE WHEN status IN ('searching', 'accepted', 'started') THEN customer_id END
+  ) STORED,
+  active_driver_id uuid GENERATED ALWAYS AS (
+    CASE WHEN status IN ('accepted', 'started') THEN driver_id END
+  ) STORED,
   -- The stops, polyline and note become NULL when the customer's data is erased.
   pickup_lat double precision,
   pickup_lng double precision,
@@ -39,10 +47,10 @@ CREATE TABLE trips (
   cancelled_at timestamptz(3)
 );
 
-CREATE UNIQUE INDEX trips_one_active_per_customer ON trips (customer_id)
-  WHERE status IN ('searching', 'accepted', 'started');
-CREATE UNIQUE INDEX trips_one_active_per_driver ON trips (driver_id)
-  WHERE status IN ('accepted', 'started');
+CREATE UNIQUE INDEX trips_one_active_per_customer ON trips (active_customer_id)
+  WHERE active_customer_id IS NOT NULL;
+CREATE UNIQUE INDEX trips_one_active_per_driver ON trips (active_driver_id)
+  WHERE active_driver_id IS NOT NULL;
 
 CREATE INDEX trips_by_time ON trips (created_at, id);
 CREATE INDEX trips_by_customer ON trips (customer_id, created_at, id);

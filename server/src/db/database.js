@@ -28,26 +28,35 @@ function convertToCamelCase(columnName) {
   return columnName.replace(/_([a-z])/g, (_match, letter) => letter.toUpperCase());
 }
 
-const statementNames = new Map();
+const statementsBySql = new Map();
 
-function getStatementName(sql) {
-  if (!statementNames.has(sql)) statementNames.set(sql, `statement_${statementNames.size}`);
-  return statementNames.get(sql);
+function getStatement(sql) {
+  if (!statementsBySql.has(sql)) {
+    statementsBySql.set(sql, { name: `statement_${statementsBySql.size}`, keys: undefined });
+  }
+  return statementsBySql.get(sql);
+}
+
+function createRow(keys, values) {
+  const row = {};
+  keys.forEach((key, index) => {
+    row[key] = values[index];
+  });
+  return row;
 }
 
 /** @returns {Queryable} */
 function createQueryable(client) {
   async function queryRows(sql, values) {
+    const statement = getStatement(sql);
     const result = await client.query({
-      name: getStatementName(sql),
+      name: statement.name,
       text: sql,
       values,
       rowMode: 'array',
     });
-    const keys = result.fields.map((field) => convertToCamelCase(field.name));
-    return result.rows.map((row) =>
-      Object.fromEntries(keys.map((key, index) => [key, row[index]])),
-    );
+    statement.keys ??= result.fields.map((field) => convertToCamelCase(field.name));
+    return result.rows.map((rowValues) => createRow(statement.keys, rowValues));
   }
 
   async function queryRow(sql, values) {
@@ -58,10 +67,11 @@ function createQueryable(client) {
   return { queryRows, queryRow };
 }
 
-export function createPool({ databaseUrl, poolSize, logger }) {
+export function createPool({ databaseUrl, poolSize, logger, pipeline = false }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    pipeline,
     types: typeParsers,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,

@@ -1,15 +1,15 @@
-// SQL conditions on a row of driver_profiles.
-import { IS_TRIP_ASSIGNED } from '../trips/tripStatus.js';
+// SQL fragments about the current row of driver_profiles.
 
 const MAX_POSITION_AGE_SEC = 120;
 
 export const SELECT_ASSIGNED_TRIP_ID = `
-  SELECT trips.id FROM trips
-  WHERE trips.driver_id = driver_profiles.user_id AND ${IS_TRIP_ASSIGNED}`;
+  SELECT id FROM trips WHERE active_driver_id = driver_profiles.user_id`;
 
-/** A CHECK constraint ensures that an available driver is approved. */
+/**
+ * A CHECK constraint ensures that an available driver is approved. The age is a subtraction so that
+ * the planner ignores the statistics of last_seen_at, which are always out of date.
+ */
 export const IS_DRIVER_ONLINE = `
-  driver_profiles.available
-  AND driver_profiles.last_seen_at >= now() - interval '${MAX_POSITION_AGE_SEC} seconds'`;
+  available AND now() - last_seen_at <= interval '${MAX_POSITION_AGE_SEC} seconds'`;
 
-export const IS_DRIVER_ELIGIBLE = `${IS_DRIVER_ONLINE} AND (${SELECT_ASSIGNED_TRIP_ID}) IS NULL`;
+export const IS_DRIVER_ELIGIBLE = `${IS_DRIVER_ONLINE} AND NOT EXISTS (${SELECT_ASSIGNED_TRIP_ID})`;

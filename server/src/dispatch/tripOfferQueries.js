@@ -1,7 +1,7 @@
 import { convertRowToStops } from '../trips/tripQueries.js';
 import { IS_DRIVER_ELIGIBLE } from './driverEligibility.js';
 
-export const OFFER_TIMEOUT_SEC = 30;
+const OFFER_TIMEOUT_SEC = 30;
 
 /** An overdue offer is no longer open, even before the dispatch job closes it. */
 export const IS_OFFER_OPEN = `trip_offers.response = 'pending' AND trip_offers.expires_at > now()`;
@@ -119,6 +119,7 @@ function closeOffers(transaction, { condition, reason }, values) {
        response = CASE WHEN reason IN ('accepted', 'rejected') THEN reason ELSE 'missed' END
      FROM closing
      WHERE trip_offers.trip_id = closing.trip_id AND trip_offers.driver_id = closing.driver_id
+       AND response = 'pending'
      RETURNING closing.*`,
     values,
   );

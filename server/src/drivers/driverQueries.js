@@ -27,7 +27,7 @@ export async function markDriverUnavailable(transaction, driverId) {
 export function updateDriverPosition(queryable, driverId, { lat, lng, heading = null }) {
   return queryable.queryRow(
     `UPDATE driver_profiles SET last_lat = $2, last_lng = $3, last_heading = $4, last_seen_at = now()
-     WHERE user_id = $1 AND (available OR (${SELECT_ASSIGNED_TRIP_ID}) IS NOT NULL)
+     WHERE user_id = $1 AND (available OR EXISTS (${SELECT_ASSIGNED_TRIP_ID}))
      RETURNING (${SELECT_ASSIGNED_TRIP_ID}) AS assigned_trip_id,
        EXISTS (SELECT FROM trip_offers WHERE driver_id = $1 AND ${IS_OFFER_OPEN}) AS has_open_offers`,
     [driverId, lat, lng, heading],

@@ -17,6 +17,8 @@ export function createRequestLogger(logger) {
     },
     serializers: {
       err: serializeError,
+      // pino-http serializes the request even when the quiet options leave it out of the log.
+      req: () => undefined,
       response: (response) => ({
         operationId: response.req.openapi?.schema?.operationId,
         status: response.statusCode,

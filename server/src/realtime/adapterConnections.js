@@ -7,29 +7,41 @@ import { createPool } from '../db/database.js';
  * adapter gets a client, which it asks for again after losing one.
  */
 export function createAdapterConnections({ databaseUrl, logger }) {
-  const listenerPool = createPool({ databaseUrl, poolSize: 1, logger });
-  // With one connection, events leave in the order of their emission.
-  const publisherPool = createPool({ databaseUrl, poolSize: 1, logger });
+  const pool = createPool({ databaseUrl, logger, poolSize: 2, pipeline: true });
   const events = new EventEmitter();
-  let lastQuery;
+  let publisherPromise;
+
+  async function checkOutClient() {
+    const client = await pool.connect();
+    // A lost client that is not released keeps its slot in the pool.
+    return client.once('end', () => client.release(true));
+  }
 
   async function connect() {
-    const client = await listenerPool.connect();
-    // The adapter does not release a lost connection, which would exhaust the pool.
-    client.once('end', () => client.release(true));
+    const listener = await checkOutClient();
     events.emit('listening');
-    return client;
+    return listener;
   }
 
-  function query(sql, values) {
-    lastQuery = publisherPool.query(sql, values);
-    return lastQuery;
+  function discardPublisher() {
+    publisherPromise = undefined;
   }
 
+  /** One pipelined client sends the events in order, without a round trip between them. */
+  async function query(sql, values) {
+    if (!publisherPromise) {
+      publisherPromise = checkOutClient();
+      publisherPromise.then((client) => client.once('end', discardPublisher), discardPublisher);
+    }
+    const publisher = await publisherPromise;
+    return publisher.query(sql, values);
+  }
+
+  /** Resolves once the events that are in the pipeline have been published. */
   async function close() {
-    // An ending pool drops the queries that wait for its connection.
-    await Promise.allSettled([lastQuery]);
-    await Promise.all([listenerPool.end(), publisherPool.end()]);
+    const [{ value: publisher }] = await Promise.allSettled([publisherPromise]);
+    await publisher?.end();
+    await pool.end();
   }
 
   return { connect, query, events, close };

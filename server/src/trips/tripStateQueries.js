@@ -1,5 +1,3 @@
-import { IS_TRIP_ACTIVE, IS_TRIP_ASSIGNED } from './tripStatus.js';
-
 /**
  * The part of a trip that the rules decide on.
  *
@@ -22,8 +20,7 @@ const STATE_COLUMNS = `
 export const SELECT_TRIP_STATES = `SELECT ${STATE_COLUMNS} FROM trips`;
 
 /** Matches the active trip of the user `$1`, as its customer or as its driver. */
-export const IS_ACTIVE_TRIP_OF_USER = `
-  (customer_id = $1 AND ${IS_TRIP_ACTIVE}) OR (driver_id = $1 AND ${IS_TRIP_ASSIGNED})`;
+export const IS_ACTIVE_TRIP_OF_USER = 'active_customer_id = $1 OR active_driver_id = $1';
 
 /** @returns {Promise<TripState | undefined>} */
 export function lockTrip(transaction, tripId) {

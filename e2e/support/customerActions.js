@@ -70,3 +70,30 @@ export async function cancelOrder(page) {
   await getButton(page, 'إلغاء الطلب').click();
   await expectCustomerHome(page);
 }
+
+export function getFareEstimate(page) {
+  return page.getByTestId('fare-estimate');
+}
+
+/** The control that shows the `pickup` or `dropoff` address and opens its search. */
+export function getStopButton(page, kind) {
+  const name = kind === 'pickup' ? 'تغيير مكان البداية' : 'تغيير مكان الوصول';
+  return page.getByRole('button', { name });
+}
+
+/** Waits until the top screen's map is drawn and its camera is at rest. */
+export function waitForMap(page) {
+  return expect(page.getByTestId('map').last()).toHaveAttribute('data-ready', 'true');
+}
+
+/** Drags from the middle of `locator` by `offset` pixels. */
+export async function dragBy(locator, offset) {
+  const { mouse } = locator.page();
+  await waitForMap(locator.page());
+  const { x, y, width, height } = await locator.boundingBox();
+  const start = { x: x + width / 2, y: y + height / 2 };
+  await mouse.move(start.x, start.y);
+  await mouse.down();
+  await mouse.move(start.x + offset.x, start.y + offset.y, { steps: 5 });
+  await mouse.up();
+}

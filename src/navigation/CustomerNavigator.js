@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { CustomerHomeScreen } from '../screens/customer/CustomerHomeScreen';
 import { CustomerSummaryScreen } from '../screens/customer/CustomerSummaryScreen';
 import { CustomerTripScreen } from '../screens/customer/CustomerTripScreen';
@@ -5,6 +6,7 @@ import { OrderEndedScreen } from '../screens/customer/OrderEndedScreen';
 import { PinPickerScreen } from '../screens/customer/PinPickerScreen';
 import { PlaceSearchScreen } from '../screens/customer/PlaceSearchScreen';
 import { WaitingScreen } from '../screens/customer/WaitingScreen';
+import { dismissCancelledOrder } from '../services/orderService';
 import { useConfigStore } from '../store/configStore';
 import { useCurrentTrip } from '../store/currentTripStore';
 import { accountScreens } from './accountScreens';
@@ -15,7 +17,6 @@ import { Stack, STACK_SCREEN_OPTIONS } from './stack';
 const ACTIVE_TRIP_ROUTE = { name: 'ActiveTrip', Screen: CustomerTripScreen };
 const ORDER_ENDED_ROUTE = { name: 'OrderEnded', Screen: OrderEndedScreen };
 
-// `cancelled_by_customer` has no screen: it returns to Home.
 const TRIP_ROUTE_BY_STATUS = {
   searching: { name: 'Waiting', Screen: WaitingScreen },
   accepted: ACTIVE_TRIP_ROUTE,
@@ -35,6 +36,11 @@ export function CustomerNavigator() {
   const trip = useCurrentTrip();
   const hasServiceArea = useConfigStore((state) => state.config !== null);
   const tripRoute = TRIP_ROUTE_BY_STATUS[trip?.status];
+
+  useEffect(() => {
+    if (trip?.status === 'cancelled_by_customer') dismissCancelledOrder();
+  }, [trip?.status]);
+
   if (!hasServiceArea) return null;
 
   return (

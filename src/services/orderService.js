@@ -51,8 +51,11 @@ export async function orderTrip(request, onFareChange) {
   }
 }
 
-export async function cancelOrder(tripId) {
-  await runTripCommand(() => cancelTrip(tripId));
+export function cancelOrder(tripId) {
+  return runTripCommand(() => cancelTrip(tripId));
+}
+
+export function dismissCancelledOrder() {
   dismissEndedTrip();
   showToast(i18n.t('customer:waiting.cancelled'));
 }

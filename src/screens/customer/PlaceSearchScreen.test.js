@@ -1,0 +1,97 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  applyChange,
+  renderHome,
+  setUpOrdering,
+} from '../../../test/customerOrdering';
+import { holdResponse } from '../../../test/driverShift';
+import { fakeApi } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/renderApp';
+import { EMPTY_LIST } from '../../../test/testServices';
+import { colors } from '../../constants/tokens';
+import { getOrderDraft } from '../../store/orderDraftStore';
+
+const TYPING_PAUSE_MS = 300;
+const STATION = {
+  name: 'ميدان محطة مصر',
+  address: 'محرم بك',
+  category: 'station',
+  lat: 31.193,
+  lng: 29.906,
+  distanceMeters: 4400,
+  matchRanges: [{ start: 6, end: 10 }],
+};
+
+function typeText(text) {
+  fireEvent.changeText(screen.getByPlaceholderText('على فين؟'), text);
+}
+
+function searchFor(text) {
+  typeText(text);
+  return advanceTime(TYPING_PAUSE_MS);
+}
+
+setUpOrdering();
+
+beforeEach(async () => {
+  fakeApi.setResponse('GET /places', { items: [STATION], nextCursor: null });
+  await renderHome();
+  await pressButton('على فين؟');
+});
+
+it('sends one search for a burst of typing', async () => {
+  typeText('م');
+  typeText('مح');
+  await searchFor('محطه');
+
+  expect(fakeApi.getRequests('GET /places')).toMatchObject([{ params: { q: 'محطه' } }]);
+});
+
+it('highlights the matched word within the whole name', async () => {
+  await searchFor('محطه');
+
+  expect(screen.getByText(STATION.name)).toHaveStyle({ color: colors.foreground.DEFAULT });
+  expect(screen.getByText('محطة')).toHaveStyle({ color: colors.primary.DEFAULT });
+});
+
+it('drops a late reply to an earlier search', async () => {
+  const sendLateReply = holdResponse('GET /places');
+  await searchFor('سوق');
+  fakeApi.setResponse('GET /places', { items: [STATION], nextCursor: null });
+  await searchFor('محطه');
+
+  await applyChange(() => sendLateReply(EMPTY_LIST));
+
+  expect(screen.getByText(STATION.name)).toBeOnTheScreen();
+});
+
+it('sets the drop-off to the chosen place with its district', async () => {
+  await searchFor('محطه');
+
+  await pressButton(/ميدان محطة مصر/);
+
+  expect(getOrderDraft().dropoff).toEqual({
+    lat: 31.193,
+    lng: 29.906,
+    address: 'ميدان محطة مصر، محرم بك',
+  });
+});
+
+it('says when nothing matches', async () => {
+  fakeApi.setResponse('GET /places', EMPTY_LIST);
+
+  await searchFor('ظظظ');
+
+  expect(screen.getByText('مش لاقيين المكان ده')).toBeOnTheScreen();
+});
+
+it('replaces earlier results with the error of a failed search', async () => {
+  await searchFor('محطه');
+  fakeApi.setError('GET /places', 'network_error');
+
+  await searchFor('سوق');
+
+  expect(screen.getByText('مش قادرين نجيب النتايج')).toBeOnTheScreen();
+  expect(screen.queryByText(STATION.name)).toBeNull();
+});

@@ -1,13 +1,11 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createSessionTokens } from './auth/sessionTokens.js';
 import { createDatabase, createPool } from './db/database.js';
 import { createApp } from './http/createApp.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { createRequestLimits } from './http/requestLimits.js';
 import { createRealtimeServer } from './realtime/realtimeServer.js';
 
-// Longer than the 60 s for which reverse proxies reuse an idle connection.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const DRAIN_INTERVAL_MS = 50;
 
 /**
@@ -64,8 +62,7 @@ export async function startServer({
     pushGateway,
   };
 
-  const app = createApp(context, { middleware, validateResponses });
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const httpServer = createHttpServer(createApp(context, { middleware, validateResponses }));
   realtime.attach(httpServer);
   httpServer.listen(config.port, config.host);
   await once(httpServer, 'listening');

@@ -3,6 +3,8 @@
  * which Gradle and Xcode run for release builds only, keeps an inherited value instead.
  */
 function isReleaseBuild({ env, argv }) {
+  // NativeWind also reads app.config.js while the browser preview, another project, is exported.
+  if (argv.join(' ').includes('--platform web')) return false;
   return env.NODE_ENV === 'production' || argv.includes('export:embed');
 }
 

@@ -1,12 +1,13 @@
-/** An OtpSender that logs each code and keeps the latest one per E.164 phone. */
+/** An OtpSender that logs and records each code. */
 export function createFakeOtpSender(logger) {
-  const codesByPhone = new Map();
+  const messages = [];
 
   return {
     async send(phone, code) {
-      codesByPhone.set(phone, code);
+      messages.push({ phone, code });
       logger.info(`Sign-in code for ${phone}: ${code}`);
     },
-    getLatestCode: (phone) => codesByPhone.get(phone),
+    getLatestCode: (phone) => messages.findLast((message) => message.phone === phone)?.code,
+    getLatestMessage: () => messages.at(-1),
   };
 }

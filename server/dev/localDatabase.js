@@ -1,5 +1,6 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { connectClient } from '../src/db/checkDatabase.js';
 
 const DUPLICATE_DATABASE_SQLSTATE = '42P04';
 
@@ -20,18 +21,7 @@ function quoteDatabaseName(databaseUrl) {
 }
 
 async function runMaintenanceQuery(sql) {
-  const client = new pg.Client({
-    connectionString: getDatabaseUrl('postgres'),
-    connectionTimeoutMillis: 5_000,
-  });
-  try {
-    await client.connect();
-  } catch (error) {
-    const address = `${client.user}@${client.host}:${client.port}`;
-    throw new Error(
-      `Cannot connect to PostgreSQL at ${address} (${error.message || error.code}); start it or set DATABASE_URL.`,
-    );
-  }
+  const client = await connectClient(getDatabaseUrl('postgres'));
   try {
     await client.query(sql);
   } finally {

@@ -25,13 +25,19 @@
   flex-shrink: 0;
 }
 
+#preview {
+  flex: 1;
+  flex-direction: row;
+}
+
 #phone {
   overflow: clip;
   background: white;
 }
 
 @media (min-width: 600px) {
-  #root {
+  #preview {
+    gap: 32px;
     align-items: center;
     justify-content: center;
     background: #dde3ec;

@@ -66,6 +66,7 @@ function waitUntilReady({ index, stdout }) {
 
 /** Metro bundles on the first request, and the page would stay blank until it finished. */
 async function buildPreviewBundle() {
+  console.log('Bundling the browser preview; the first time takes a minute or two...');
   const html = await (await fetch(PREVIEW_URL)).text();
   const [, bundlePath] = html.match(/<script src="([^"]+)"/);
   await (await fetch(new URL(bundlePath, PREVIEW_URL))).arrayBuffer();

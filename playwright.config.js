@@ -5,6 +5,7 @@ module.exports = defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  build: { external: ['**/server/**'] },
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {

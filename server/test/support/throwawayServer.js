@@ -45,6 +45,9 @@ export async function startThrowawayServer({ staticDirectory, variables } = {}) 
     logger: createLogger('error'),
     middleware: staticDirectory ? [express.static(staticDirectory)] : [],
   });
+  const url = `http://127.0.0.1:${server.port}`;
+  // Loading openapi.yaml blocks the event loop, which could time out a test's first connection.
+  await fetch(`${url}/health`);
 
   async function stop() {
     await server.stop();
@@ -52,5 +55,5 @@ export async function startThrowawayServer({ staticDirectory, variables } = {}) 
     await rm(config.uploadDirectory, { recursive: true });
   }
 
-  return { url: `http://127.0.0.1:${server.port}`, context: server.context, stop };
+  return { url, context: server.context, stop };
 }

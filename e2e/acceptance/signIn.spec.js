@@ -76,3 +76,12 @@ test('the app reopens on Profile setup, where a new driver finishes signing up',
   await getButton(page, 'يلا نبدأ').click();
   await expect(getButton(page, 'القائمة')).toBeVisible();
 });
+
+test('the number and Continue fit in the height above a keyboard', async ({ openApp }) => {
+  const page = await openSignIn(openApp);
+
+  await page.setViewportSize({ width: 360, height: 350 });
+
+  await expect(getField(page, 'رقم الموبايل')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'متابعة')).toBeInViewport({ ratio: 1 });
+});

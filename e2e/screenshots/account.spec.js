@@ -1,5 +1,15 @@
-import { createCustomer, createDriver } from '../../server/test/support/userFixtures.js';
-import { getField, openSignIn, runSql, submitPhone } from '../support/accountActions.js';
+import {
+  createAdmin,
+  createCustomer,
+  createDriver,
+} from '../../server/test/support/userFixtures.js';
+import {
+  AGREE_LABEL,
+  getField,
+  openSignIn,
+  runSql,
+  submitPhone,
+} from '../support/accountActions.js';
 import { getButton, getVisibleText, openMenuItem } from '../support/actions.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
@@ -47,4 +57,30 @@ test('support', async ({ server, openApp }) => {
   await openMenuItem(page, 'الدعم والتعاقدات');
   await getVisibleText(page, 'أرقام الدعم لسه مش متاحة').waitFor();
   await captureScreen(page, 'account-support-empty');
+});
+
+test('administrator settings', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createAdmin(server) });
+  await getButton(page, 'حسابي').click();
+  await captureScreen(page, 'account-settings-admin');
+
+  await getButton(page, 'تسجيل الخروج').click();
+  await expect(getButton(page, 'خروج')).toBeInViewport();
+  await captureScreen(page, 'account-settings-sign-out');
+});
+
+test('policy update and account type', async ({ server, openApp }) => {
+  await runSql(server, 'UPDATE settings SET policy_version = 2');
+  const page = await openApp({ user: await createCustomer(server) });
+  await getButton(page, AGREE_LABEL).waitFor();
+  await captureScreen(page, 'auth-consent-update');
+
+  await getButton(page, AGREE_LABEL).click();
+  await openMenuItem(page, 'عندك تروسيكل؟');
+  await expect(getButton(page, 'حوّل لحساب كابتن')).toBeInViewport();
+  await captureScreen(page, 'account-role-switch');
+
+  await getButton(page, 'حوّل لحساب كابتن').click();
+  await getField(page, 'رقم اللوحة').waitFor();
+  await captureScreen(page, 'auth-profile-driver');
 });

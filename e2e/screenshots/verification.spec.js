@@ -1,6 +1,10 @@
 import { createDriver } from '../../server/test/support/userFixtures.js';
-import { openVerification, runSql } from '../support/accountActions.js';
-import { getButton, getVisibleText } from '../support/actions.js';
+import {
+  grantCameraInSystemSettings,
+  openVerification,
+  runSql,
+} from '../support/accountActions.js';
+import { getButton, getVisibleText, setFakeState } from '../support/actions.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
 
@@ -42,18 +46,27 @@ for (const verification of ['pending', 'approved']) {
   });
 }
 
-test('rejected verification and blocked camera', async ({ server, openApp }) => {
+test('rejected verification and unavailable camera', async ({ server, openApp }) => {
   const user = await createDriver(server, { verification: 'pending' });
   await runSql(
     server,
     `UPDATE driver_profiles SET verification = 'rejected',
        reject_reason = 'صورة البطاقة غير واضحة، والرقم القومي لا يُقرأ. أعد تصويرها في إضاءة جيدة.'`,
   );
-  const fakeStates = { camera: { permission: 'blocked' } };
+  const fakeStates = { camera: { permission: 'denied', promptResult: 'denied', canStart: false } };
   const page = await openVerification(openApp, { user, fakeStates });
   await captureScreen(page, 'verification-status-rejected');
 
   await getButton(page, 'صوّر نفسك').click();
+  await getButton(page, 'اسمح بالكاميرا').waitFor();
+  await captureScreen(page, 'verification-camera-denied');
+
+  await setFakeState(page, 'camera', { promptResult: 'blocked' });
+  await getButton(page, 'اسمح بالكاميرا').click();
   await getButton(page, 'افتح إعدادات الموبايل').waitFor();
   await captureScreen(page, 'verification-camera-blocked');
+
+  await grantCameraInSystemSettings(page);
+  await getButton(page, 'شغّل الكاميرا تاني').waitFor();
+  await captureScreen(page, 'verification-camera-start-error');
 });

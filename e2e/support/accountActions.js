@@ -1,4 +1,4 @@
-import { getButton, openMenuItem } from './actions.js';
+import { getButton, openMenuItem, setFakeState } from './actions.js';
 
 export const NEW_PHONE = '01012345678';
 export const AGREE_LABEL = 'أوافق على سياسة الخصوصية';
@@ -62,4 +62,10 @@ export async function captureDocuments(page) {
     await getButton(page, 'خد الصورة').click();
     await getButton(page, 'أيوه، تمام').click();
   }
+}
+
+/** The event is the preview's return to the foreground. */
+export async function grantCameraInSystemSettings(page) {
+  await setFakeState(page, 'camera', { permission: 'granted' });
+  await page.evaluate(() => globalThis.document.dispatchEvent(new Event('visibilitychange')));
 }

@@ -3,7 +3,7 @@ import { SESSION_ERROR_CODES } from '../api/apiError';
 import { getServerTime } from '../api/serverClock';
 import { useConsentStore } from '../store/consentStore';
 import { endSession, startSession } from '../store/sessionStore';
-import { cancelOtpChallenge, useSignInStore } from '../store/signInStore';
+import { useSignInStore } from '../store/signInStore';
 
 async function createSession({ phone, role, shouldSavePhone }, code) {
   const { consentVersion } = useConsentStore.getState();
@@ -61,6 +61,6 @@ export async function resendCode() {
 
 /** Returns from the screen of a disabled account to Phone sign-in. */
 export function dismissRestriction() {
-  cancelOtpChallenge();
+  useSignInStore.setState({ draft: null, otpChallenge: null });
   endSession();
 }

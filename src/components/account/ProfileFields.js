@@ -14,7 +14,6 @@ export function ProfileFields({ form: { control, hasPlate, setFocus, submitForm 
       control,
       name,
       label: t(`account:profile.${name}.label`),
-      placeholder: t(`account:profile.${name}.placeholder`),
       rules: {
         maxLength: { value: maxLength, message: t('account:profile.tooLong', { maxLength }) },
         validate: (text) =>
@@ -27,6 +26,11 @@ export function ProfileFields({ form: { control, hasPlate, setFocus, submitForm 
     <>
       <FormTextField
         {...getFieldProps('name')}
+        placeholder={
+          hasPlate
+            ? t('account:profile.name.driverPlaceholder')
+            : t('account:profile.name.placeholder')
+        }
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint={hasPlate ? 'next' : 'done'}
@@ -36,6 +40,7 @@ export function ProfileFields({ form: { control, hasPlate, setFocus, submitForm 
       {hasPlate && (
         <FormTextField
           {...getFieldProps('plate')}
+          placeholder={t('account:profile.plate.placeholder')}
           autoCorrect={false}
           enterKeyHint="done"
           onSubmitEditing={submitForm}

@@ -15,7 +15,7 @@ const LAYOUTS = {
     align: 'center',
   },
   compact: {
-    className: 'flex-row justify-center gap-3 pb-3',
+    className: 'flex-row gap-3 pb-3',
     logoSize: 60,
     titleSize: 26,
     taglineSize: 13,

@@ -23,7 +23,7 @@ function AppCredits() {
   const { t } = useTranslation();
   const config = useConfig();
   return (
-    <View className="grow items-center justify-end gap-0.5 pt-4">
+    <View className="grow items-center justify-end gap-0.5 px-4 pt-4">
       <Tricycle width={56} />
       <SecondaryText weight="semibold" align="center">
         {t('account:about.version', { version: Constants.expoConfig?.version })}

@@ -3,6 +3,7 @@ import { defineTask } from 'expo-task-manager';
 import { colors } from '../constants/tokens';
 import { i18n } from '../i18n';
 import { logError } from '../utils/logError';
+import { convertToPermissionStatus } from './permissionStatus';
 
 const LAST_KNOWN_MAX_AGE_MS = 10 * 60_000;
 const TRACKING_TASK_NAME = 'driver-location';
@@ -17,18 +18,7 @@ const TRACKING_OPTIONS = {
   showsBackgroundLocationIndicator: true,
 };
 
-/**
- * `denied` can still be prompted for; `blocked` can be changed only in the system settings.
- *
- * @typedef {'granted' | 'denied' | 'blocked'} PermissionStatus
- * @typedef {{ lat: number, lng: number, heading: number | null, isMocked: boolean }} Position
- */
-
-/** @returns {PermissionStatus} */
-function convertToPermissionStatus({ granted, canAskAgain }) {
-  if (granted) return 'granted';
-  return canAskAgain ? 'denied' : 'blocked';
-}
+/** @typedef {{ lat: number, lng: number, heading: number | null, isMocked: boolean }} Position */
 
 /** @returns {Position} */
 function convertToPosition({ coords, mocked }) {

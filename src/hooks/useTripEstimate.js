@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchRoute } from '../api/mapApi';
 import { queryClient } from '../services/queryClient';
+import { setDraftStop } from '../store/orderDraftStore';
 import { createAddressQuery } from './useStopAddress';
 
 async function addAddress(stop) {
@@ -30,9 +31,12 @@ export function useTripEstimate(pickup, dropoff) {
     enabled: pickup !== null && dropoff !== null,
   });
 
-  function setEstimatedFare(fareEgp) {
+  function showChangedFare(fareEgp) {
+    // A GPS fix must not move the pins while the customer is asked to confirm their fare.
+    setDraftStop('pickup', pickup);
+    setDraftStop('dropoff', dropoff);
     queryClient.setQueryData(queryKey, { ...estimateQuery.data, fareEgp });
   }
 
-  return { estimateQuery, setEstimatedFare };
+  return { estimateQuery, showChangedFare };
 }

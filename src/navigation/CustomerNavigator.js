@@ -27,6 +27,9 @@ const TRIP_ROUTE_BY_STATUS = {
   cancelled_by_admin: ORDER_ENDED_ROUTE,
 };
 
+// These screens move Home's pins and camera, and Android stops a map that is detached.
+const STOP_SCREEN_OPTIONS = { detachPreviousScreen: false };
+
 function CustomerDrawer() {
   return <HomeDrawer homeScreen={CustomerHomeScreen} />;
 }
@@ -51,8 +54,10 @@ export function CustomerNavigator() {
       ) : (
         <>
           <Stack.Screen name="Drawer" component={CustomerDrawer} />
-          <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
-          <Stack.Screen name="PinPicker" component={PinPickerScreen} />
+          <Stack.Group screenOptions={STOP_SCREEN_OPTIONS}>
+            <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
+            <Stack.Screen name="PinPicker" component={PinPickerScreen} />
+          </Stack.Group>
           {customerHistoryScreens}
           {accountScreens}
         </>

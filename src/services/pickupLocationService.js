@@ -22,7 +22,7 @@ function isInServiceArea({ lat, lng }) {
 function isReplacingPickup() {
   const { attempt, isLocating } = getLocationState();
   const { pickup } = getOrderDraft();
-  return isLocating && pickup !== null && pickup === attempt.pickupToReplace;
+  return isLocating && attempt.isUserRequest && pickup !== null && pickup === attempt.pickupAtStart;
 }
 
 function shouldMovePickup({ lat, lng }) {
@@ -32,12 +32,16 @@ function shouldMovePickup({ lat, lng }) {
   return !isPickupManual && changeDegrees > MIN_PICKUP_CHANGE_DEGREES;
 }
 
+/** The customer may have left an earlier automatic pick-up. One with a fare on screen is kept. */
+function clearUnconfirmedPickup() {
+  const { isPickupManual, dropoff } = getOrderDraft();
+  if (!isPickupManual && !dropoff) setAutomaticPickup(null);
+}
+
 /** Ends the wait for a position. A position that arrives later is still applied. */
 export function reportLocationProblem(problem) {
-  const { isPickupManual, dropoff } = getOrderDraft();
-  // The customer may have left an unconfirmed automatic pick-up. One with a fare on screen is kept.
-  if (!isPickupManual && !dropoff) setAutomaticPickup(null);
-  else if (isReplacingPickup()) showToast(i18n.t(`customer:location.problem.${problem}`));
+  clearUnconfirmedPickup();
+  if (isReplacingPickup()) showToast(i18n.t(`customer:location.problem.${problem}`));
   useCustomerLocationStore.setState({ isLocating: false, problem });
 }
 
@@ -51,9 +55,10 @@ function applyPosition({ lat, lng }) {
   useCustomerLocationStore.setState({ isLocating: false, problem: null });
 }
 
-async function runLocationAttempt({ canPrompt, pickupToReplace = null }) {
+async function runLocationAttempt({ isUserRequest }) {
   const { location } = getDevice();
-  const attempt = { startedAtMs: Date.now(), pickupToReplace };
+  const canPrompt = isUserRequest || getLocationState().attempt === null;
+  const attempt = { isUserRequest, startedAtMs: Date.now(), pickupAtStart: getOrderDraft().pickup };
   const isLatestAttempt = () => getLocationState().attempt === attempt;
   useCustomerLocationStore.setState({ attempt, isLocating: true, problem: null });
 
@@ -66,7 +71,10 @@ async function runLocationAttempt({ canPrompt, pickupToReplace = null }) {
       return;
     }
     const lastKnownPosition = await location.getLastKnownPosition();
-    if (lastKnownPosition && isLatestAttempt()) applyPosition(lastKnownPosition);
+    if (!isLatestAttempt()) return;
+    if (lastKnownPosition) applyPosition(lastKnownPosition);
+    else clearUnconfirmedPickup();
+
     const currentPosition = await location.getCurrentPosition();
     if (isLatestAttempt()) applyPosition(currentPosition);
   } catch (error) {
@@ -77,7 +85,7 @@ async function runLocationAttempt({ canPrompt, pickupToReplace = null }) {
 
 /** Updates a pick-up that the user did not set. Only the first attempt prompts for permission. */
 export function refreshAutomaticPickup() {
-  return runLocationAttempt({ canPrompt: getLocationState().attempt === null });
+  return runLocationAttempt({ isUserRequest: false });
 }
 
 export function shouldRefreshOnForeground() {
@@ -88,5 +96,5 @@ export function shouldRefreshOnForeground() {
 
 /** Replaces the current pick-up, also one that the user set, with the phone's position. */
 export function movePickupToCurrentLocation() {
-  return runLocationAttempt({ canPrompt: true, pickupToReplace: getOrderDraft().pickup });
+  return runLocationAttempt({ isUserRequest: true });
 }

@@ -3,7 +3,7 @@ import { resetWithSession } from './sessionStore';
 
 /** The progress of reading the phone's position for the pick-up. */
 export const useCustomerLocationStore = create(() => ({
-  /** @type {{ startedAtMs: number, pickupToReplace: object | null } | null} The latest attempt. */
+  /** @type {{ isUserRequest: boolean, startedAtMs: number, pickupAtStart: ?object } | null} */
   attempt: null,
   isLocating: false,
   /** @type {'denied' | 'blocked' | 'unavailable' | 'outside_service_area' | null} */

@@ -7,7 +7,7 @@ import { TripMap } from '../map/TripMap';
 
 function isPickupRequestedByUser() {
   const { attempt } = useCustomerLocationStore.getState();
-  return getOrderDraft().isPickupManual || Boolean(attempt?.pickupToReplace);
+  return getOrderDraft().isPickupManual || attempt?.isUserRequest;
 }
 
 /** The map of Home, with the draft's draggable pins. A tap sets the stop named by `tapTarget`. */

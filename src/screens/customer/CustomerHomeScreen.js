@@ -23,7 +23,7 @@ export function CustomerHomeScreen() {
   const pickup = useDraftStop('pickup');
   const dropoff = useDraftStop('dropoff');
   const locationProblem = useLocationProblem();
-  const { estimateQuery, setEstimatedFare } = useTripEstimate(pickup, dropoff);
+  const { estimateQuery, showChangedFare } = useTripEstimate(pickup, dropoff);
   const hasDropoff = dropoff !== null;
   const mapTapTarget = !pickup && (hasDropoff || locationProblem) ? 'pickup' : 'dropoff';
 
@@ -54,7 +54,7 @@ export function CustomerHomeScreen() {
       }
       footer={
         hasDropoff && (
-          <OrderFormButton estimate={estimateQuery.data} onFareChange={setEstimatedFare} />
+          <OrderFormButton estimate={estimateQuery.data} onFareChange={showChangedFare} />
         )
       }
     >

@@ -17,7 +17,12 @@ import { buildTrip } from '../../../test/fixtures';
 import { pressButton } from '../../../test/renderApp';
 import { testDevice } from '../../../test/testDevice';
 import { LOCATION_TIMEOUT_MS } from '../../hooks/useAutomaticPickup';
-import { DRAFT_MAX_AGE_MS, fillDraftFromTrip, getOrderDraft } from '../../store/orderDraftStore';
+import {
+  DRAFT_MAX_AGE_MS,
+  fillDraftFromTrip,
+  getOrderDraft,
+  setAutomaticPickup,
+} from '../../store/orderDraftStore';
 import { endSession } from '../../store/sessionStore';
 
 const CAIRO = { lat: 30.0444, lng: 31.2357 };
@@ -41,6 +46,14 @@ describe('the automatic pick-up', () => {
     await setLocationState({ position: PICKUP_POINT });
 
     expect(getMap()).toHaveProp('pickup', PICKUP_POINT);
+  });
+
+  it('is not the position of an earlier launch while the GPS has no fix', async () => {
+    setAutomaticPickup(OTHER_POINT);
+
+    await renderHome({ position: null });
+
+    expect(getMap()).toHaveProp('pickup', null);
   });
 
   it('does not move a pin that the user set before the fix', async () => {

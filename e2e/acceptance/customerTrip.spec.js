@@ -34,7 +34,8 @@ test('an order that expired while the app was closed reopens as expired', async 
   const page = await openApp({ user: customer });
   await expectCustomerTripStatus(page, 'searching');
 
-  await page.goto('about:blank');
+  // Another page of the same origin closes the app and keeps its storage.
+  await page.goto(`${server.url}/health`);
   await runDispatchCycleAfter(server, 120);
   await page.goto(server.url);
 

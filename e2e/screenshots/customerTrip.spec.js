@@ -66,7 +66,7 @@ test('active trip and summary', async ({ server, openApp }) => {
   await captureWithText(page, 'الكابتن في الطريق', 'customer-trip-accepted');
 
   await sendTripCommand(driver, trip, 'start').expect(200);
-  await reportLocation(driver, { lat: 31.2125, lng: 29.937, heading: 240 }).expect(200);
+  await reportLocation(driver, { lat: 31.2103, lng: 29.9378, heading: 240 }).expect(200);
   await captureWithText(page, 'المشوار بدأ', 'customer-trip-started');
 
   await sendTripCommand(driver, trip, 'complete').expect(200);

@@ -6,7 +6,7 @@ export const DEFAULT_DESTINATION = 'سوق شيديا';
 
 const HEADING_BY_TRIP_STATUS = {
   searching: 'بندوّر لك على كابتن',
-  accepted: 'الكابتن في الطريق ليك',
+  accepted: 'الكابتن في الطريق',
   started: 'المشوار بدأ',
   completed: 'حمد الله على السلامة',
   expired: 'مفيش كابتن وافق على طلبك',

@@ -1,15 +1,12 @@
-import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { colors } from '../../constants/tokens';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { joinDetails, splitAddress } from '../../utils/formatters';
 import { LoadNote } from '../trip/LoadNote';
 import { PersonRow } from '../trip/PersonRow';
 import { Plate } from '../trip/Plate';
 import { TripProgress } from '../trip/TripProgress';
-import { Money } from '../ui/Money';
-import { Heading, SecondaryText, Text } from '../ui/Text';
+import { Heading, SecondaryText } from '../ui/Text';
 import { DriverEta } from './DriverEta';
 
 function StatusHeader({ trip }) {
@@ -46,19 +43,6 @@ function DriverCard({ driver }) {
   );
 }
 
-function CashFareRow({ fareEgp }) {
-  const { t } = useTranslation();
-  return (
-    <View accessible className="flex-row items-center gap-3 rounded-field bg-page px-3.5 py-2">
-      <Banknote size={22} color={colors.success.DEFAULT} />
-      <Text weight="semibold" className="flex-1">
-        {t('customer:trip.cashFare')}
-      </Text>
-      <Money amount={fareEgp} />
-    </View>
-  );
-}
-
 /** The content of the sheet of an accepted or started trip. */
 export function ActiveTripDetails({ trip }) {
   return (
@@ -67,7 +51,6 @@ export function ActiveTripDetails({ trip }) {
       <TripProgress status={trip.status} />
       <DriverCard driver={trip.driver} />
       <LoadNote note={trip.loadNote} />
-      <CashFareRow fareEgp={trip.fareEgp} />
     </>
   );
 }

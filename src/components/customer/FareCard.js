@@ -8,7 +8,7 @@ import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { SecondaryText, Text } from '../ui/Text';
 import { Tricycle } from '../ui/Tricycle';
 
-function FareDetails({ estimate }) {
+function FareDetails({ estimate, hasCashLabel }) {
   const { t } = useTranslation();
   const distance = formatKilometers(estimate.distanceKm);
   return (
@@ -19,7 +19,9 @@ function FareDetails({ estimate }) {
       className="flex-row items-center gap-2"
     >
       <View className="flex-1">
-        <Text weight="semibold">{t('customer:fare.vehicle')}</Text>
+        <Text weight="semibold">
+          {joinDetails(t('customer:fare.vehicle'), hasCashLabel && t('customer:fare.cash'))}
+        </Text>
         <SecondaryText color={colors.foreground.muted}>
           {joinDetails(
             estimate.distanceSource === 'road'
@@ -56,7 +58,7 @@ export function FareCard({ estimate }) {
     >
       <Tricycle width={isCompact ? 56 : 84} />
       <View className="min-h-12 flex-1 justify-center">
-        {estimate ? <FareDetails estimate={estimate} /> : <FareSkeleton />}
+        {estimate ? <FareDetails estimate={estimate} hasCashLabel={isCompact} /> : <FareSkeleton />}
       </View>
     </View>
   );

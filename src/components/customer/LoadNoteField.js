@@ -22,7 +22,7 @@ export function LoadNoteField() {
       multiline
       submitBehavior="blurAndSubmit"
       enterKeyHint="done"
-      inputClassName="max-h-24 pb-3.5 pt-4 text-right font-regular text-14"
+      inputClassName="max-h-36 pb-3.5 pt-4 text-right font-regular text-14"
       leading={<Package size={20} color={colors.foreground.secondary} />}
       trailing={<SecondaryText size={12}>{`${loadNote.length}/${maxLength}`}</SecondaryText>}
     />

@@ -15,12 +15,12 @@ export function OrderCountdown({ trip }) {
       <CountdownRing
         startedAt={trip.createdAt}
         deadline={trip.expiresAt}
-        size={isCompact ? 100 : 124}
+        size={isCompact ? 100 : 132}
         color={colors.white}
         fillColor={colors.primary.dark}
       >
         {(secondsLeft) => (
-          <Text size={isCompact ? 22 : 26} weight="bold" align="center" color={colors.white}>
+          <Text size={isCompact ? 22 : 36} weight="bold" align="center" color={colors.white}>
             {formatCountdown(secondsLeft)}
           </Text>
         )}

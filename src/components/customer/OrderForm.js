@@ -2,6 +2,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '../../constants/tokens';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useDraftStop } from '../../store/orderDraftStore';
 import { Text } from '../ui/Text';
 import { DraftStops } from './DraftStops';
@@ -23,6 +24,7 @@ function PaymentHint() {
 
 /** The content of Home's sheet once there is a drop-off. */
 export function OrderForm({ estimateQuery }) {
+  const isCompact = useIsCompactScreen();
   const pickup = useDraftStop('pickup');
   return (
     <>
@@ -31,7 +33,7 @@ export function OrderForm({ estimateQuery }) {
         <>
           <FareEstimate estimateQuery={estimateQuery} />
           <LoadNoteField />
-          <PaymentHint />
+          {!isCompact && <PaymentHint />}
         </>
       ) : (
         <LocationNotice />

@@ -15,7 +15,7 @@ export function OrderSummaryRow({ trip }) {
       className="flex-row items-center gap-3 rounded-card border border-white/20 bg-white/10 px-4 py-2"
     >
       <Text size={14} weight="semibold" color={colors.white} numberOfLines={1} className="flex-1">
-        {joinDetails(t('customer:waiting.destination', { place }), t('customer:waiting.cash'))}
+        {joinDetails(t('customer:waiting.destination', { place }), t('customer:fare.cash'))}
       </Text>
       <Money amount={trip.fareEgp} color={colors.white} />
     </View>

@@ -8,10 +8,10 @@ import { OfflineBanner } from '../ui/OfflineBanner';
 import { ScreenStatusBar } from '../ui/ScreenStatusBar';
 import { TripRouteMap } from './TripRouteMap';
 
-const MAP_HEIGHT_RATIO = 0.36;
+const MAP_HEIGHT_RATIO = 0.34;
 const FADE_HEIGHT = 120;
 const FADE_COLORS = [`${colors.primary.DEFAULT}00`, colors.primary.DEFAULT];
-const CONTENT_OVERLAP = 60;
+const CONTENT_OVERLAP = 68;
 
 /** The trip's map fading into the blue behind `children`. A short phone has no room for the map. */
 export function WaitingFrame({ trip, children }) {

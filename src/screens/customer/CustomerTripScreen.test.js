@@ -93,7 +93,7 @@ it('has no cancel button', () => {
 it("stays on the trip on Android's back button", async () => {
   await pressAndroidBack();
 
-  expect(screen.getByText('الكابتن في الطريق ليك')).toBeOnTheScreen();
+  expect(screen.getByText('الكابتن في الطريق')).toBeOnTheScreen();
 });
 
 it('phones the driver while offline', async () => {

@@ -62,7 +62,9 @@ export function OrderEndedScreen({ trip }) {
     >
       {!isCompact && illustration}
       <View>
-        <Heading align="center">{t(`customer:ended.title.${trip.status}`)}</Heading>
+        <Heading size={isCompact ? 18 : 22} align="center">
+          {t(`customer:ended.title.${trip.status}`)}
+        </Heading>
         <SecondaryText size={14} align="center">
           {t('customer:ended.message')}
         </SecondaryText>

@@ -13,6 +13,8 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenContent } from '../../components/ui/ScreenContent';
 import { SearchField } from '../../components/ui/SearchField';
+import { Text } from '../../components/ui/Text';
+import { colors } from '../../constants/tokens';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { movePickupToCurrentLocation } from '../../services/pickupLocationService';
 import { setDraftStop } from '../../store/orderDraftStore';
@@ -55,7 +57,11 @@ export function PlaceSearchScreen({ route, navigation }) {
         <ListRow
           icon={MapPinned}
           tone="solid"
-          title={t('customer:search.pickOnMap')}
+          title={
+            <Text weight="semibold" color={colors.primary.DEFAULT}>
+              {t('customer:search.pickOnMap')}
+            </Text>
+          }
           onPress={() => navigation.navigate('PinPicker', { kind })}
         />
         {kind === 'pickup' && typedText === '' && (

@@ -86,7 +86,7 @@ describe('Cancel', () => {
 
     await pressButton('إلغاء الطلب');
 
-    expect(await screen.findByText('الكابتن في الطريق ليك')).toBeOnTheScreen();
+    expect(await screen.findByText('الكابتن في الطريق')).toBeOnTheScreen();
   });
 });
 

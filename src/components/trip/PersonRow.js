@@ -12,6 +12,7 @@ export function PersonRow({
   subtitle,
   trailing,
   avatarSize,
+  numberOfLines = 2,
   isInverse = false,
 }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function PersonRow({
           <Text
             weight="semibold"
             color={isInverse ? colors.white : undefined}
-            numberOfLines={2}
+            numberOfLines={numberOfLines}
             className="shrink"
           >
             {name ?? t('trip:erasedUser')}

@@ -50,7 +50,7 @@ export function AuditEntryCard({ entry }) {
         tone={tone}
         title={joinDetails(t(`admin:audit.actions.${entry.action}`), entry.targetLabel)}
         subtitle={joinDetails(
-          entry.adminName ?? t('admin:roles.admin'),
+          entry.adminName ?? t('account:role.admin'),
           formatDayAndTime(entry.createdAt),
         )}
         onPress={canOpenTarget ? () => navigation.navigate(...getRoute(entry.targetId)) : undefined}

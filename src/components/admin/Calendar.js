@@ -12,6 +12,11 @@ import { IconButton } from '../ui/IconButton';
 import { SecondaryText, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const ROW_END_CLASSES = {
+  [WEEKDAY_INDEXES[0]]: 'rounded-s-full',
+  [WEEKDAY_INDEXES.at(-1)]: 'rounded-e-full',
+};
+
 function getDayColor({ isEndpoint, isDisabled }) {
   if (isEndpoint) return colors.white;
   return isDisabled ? colors.foreground.faint : colors.foreground.DEFAULT;
@@ -21,8 +26,9 @@ function getDayColor({ isEndpoint, isDisabled }) {
 function PeriodBand({ date, period: { validFrom, validTo } }) {
   const joinsPreviousDay = date > validFrom && date <= validTo;
   const joinsNextDay = date >= validFrom && date < validTo;
+  const rowEndClassName = ROW_END_CLASSES[dayjs(date).day()] ?? '';
   return (
-    <View className="absolute h-10 w-full flex-row">
+    <View className={`absolute h-10 w-full flex-row overflow-hidden ${rowEndClassName}`}>
       <View className={`flex-1 ${joinsPreviousDay ? 'bg-primary-tint' : 'bg-white'}`} />
       <View className={`flex-1 ${joinsNextDay ? 'bg-primary-tint' : 'bg-white'}`} />
     </View>

@@ -38,7 +38,7 @@ export function PromotionFields({ control }) {
           control={control}
           name="body"
           multiline
-          numberOfLines={3}
+          inputClassName="min-h-26 text-right font-semibold text-16"
           textAlignVertical="top"
         />
       </Card>

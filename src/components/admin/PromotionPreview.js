@@ -1,7 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SecondaryText } from '../ui/Text';
+import { colors } from '../../constants/tokens';
+import { Text } from '../ui/Text';
 import { AdminPromotionCard } from './AdminPromotionCard';
 
 /** Follows the form as it is typed. An empty field shows its label. */
@@ -14,10 +15,10 @@ export function PromotionPreview({ control }) {
     body: draft.body.trim() || t('admin:promotionEditor.labels.body'),
   };
   return (
-    <View className="gap-2">
-      <SecondaryText role="heading" size={14} weight="semibold" className="px-1">
+    <View className="gap-1.5 rounded-sheet bg-primary-tint p-2">
+      <Text role="heading" size={14} weight="semibold" color={colors.primary.dark} className="px-3">
         {t('admin:promotionEditor.preview')}
-      </SecondaryText>
+      </Text>
       <AdminPromotionCard promotion={promotion} />
     </View>
   );

@@ -44,9 +44,9 @@ export function TripParties({ trip }) {
   const { customer, driver } = trip;
   return (
     <>
-      <PartyRow party={customer} subtitle={t('admin:roles.customer')} />
+      <PartyRow party={customer} subtitle={t('account:role.customer')} />
       {driver && (
-        <PartyRow party={driver} subtitle={joinDetails(t('admin:roles.driver'), driver.plate)} />
+        <PartyRow party={driver} subtitle={joinDetails(t('account:role.driver'), driver.plate)} />
       )}
       {driver?.location && <LastSeenNotice location={driver.location} />}
     </>

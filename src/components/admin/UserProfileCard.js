@@ -49,8 +49,9 @@ export function UserProfileCard({ user, children }) {
       <PersonRow
         name={name}
         avatarSize="medium"
+        numberOfLines={0}
         isVerified={user.driverProfile?.verification === 'approved'}
-        subtitle={joinDetails(t(`admin:roles.${user.role}`), convertToLocalPhone(user.phone))}
+        subtitle={joinDetails(t(`account:role.${user.role}`), convertToLocalPhone(user.phone))}
         trailing={<CallButton person={{ name, phone: user.phone }} />}
       />
       <RestrictionNotices user={user} />

@@ -11,7 +11,7 @@ export function UserRow({ user, ...rowProps }) {
     <ListRow
       leading={<Avatar name={user.name} />}
       title={user.name ?? t('admin:users.unnamed')}
-      subtitle={joinDetails(t(`admin:roles.${user.role}`), convertToLocalPhone(user.phone))}
+      subtitle={joinDetails(t(`account:role.${user.role}`), convertToLocalPhone(user.phone))}
       {...rowProps}
     />
   );

@@ -7,6 +7,7 @@ import { Image, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { IconButton } from '../ui/IconButton';
 
+const MAX_SCALE = 4;
 const ZOOM_STEP = 1.6;
 const ROTATION_STEP_DEGREES = 90;
 
@@ -50,7 +51,7 @@ export function ZoomableImage({ uri, label }) {
   return (
     <>
       <View className="flex-1 overflow-hidden bg-inverse" onLayout={measureViewport}>
-        <ResumableZoom ref={zoomRef}>
+        <ResumableZoom ref={zoomRef} maxScale={MAX_SCALE}>
           <RotatedImage
             uri={uri}
             label={label}

@@ -1,11 +1,9 @@
-import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
-import { DocumentCard } from '../../components/admin/DocumentCard';
+import { DocumentsCard } from '../../components/admin/DocumentsCard';
 import { DriverDetailRows } from '../../components/admin/DriverDetailRows';
 import { QueryScreen } from '../../components/admin/QueryScreen';
 import { ReviewActions } from '../../components/admin/ReviewActions';
 import { UserProfileCard, UserProfileSkeleton } from '../../components/admin/UserProfileCard';
-import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenContent } from '../../components/ui/ScreenContent';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
@@ -32,9 +30,7 @@ function DriverReview({ user, navigation }) {
         <UserProfileCard user={user}>
           <DriverDetailRows driverProfile={user.driverProfile} />
         </UserProfileCard>
-        <DocumentCard kind="selfie" documentQuery={selfieQuery} onOpen={openViewer} />
-        <DocumentCard kind="idImage" documentQuery={idImageQuery} onOpen={openViewer} />
-        <Notice icon={Eye} message={t('admin:documents.auditNotice')} />
+        <DocumentsCard selfieQuery={selfieQuery} idImageQuery={idImageQuery} onOpen={openViewer} />
       </ScreenContent>
     </Screen>
   );

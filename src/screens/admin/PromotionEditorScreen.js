@@ -25,8 +25,8 @@ export function PromotionEditorScreen({ route }) {
       }
     >
       <ScreenContent>
-        <PromotionFields control={control} />
         <PromotionPreview control={control} />
+        <PromotionFields control={control} />
         {promotion && (
           <Button
             label={t('admin:deletePromotion.action')}

@@ -2,9 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCardsSkeleton } from '../../components/admin/RowCardsSkeleton';
-import { UserRow } from '../../components/admin/UserRow';
-import { UserStatusBadge } from '../../components/admin/UserStatusBadge';
-import { ListCard } from '../../components/ui/Card';
+import { UserCard } from '../../components/admin/UserCard';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
@@ -32,14 +30,10 @@ export function UsersScreen({ navigation }) {
       <PagedList
         query={usersQuery}
         renderItem={(user) => (
-          <ListCard>
-            <UserRow
-              user={user}
-              trailing={<UserStatusBadge user={user} />}
-              hasChevron={false}
-              onPress={() => navigation.navigate('UserDetail', { userId: user.id })}
-            />
-          </ListCard>
+          <UserCard
+            user={user}
+            onPress={() => navigation.navigate('UserDetail', { userId: user.id })}
+          />
         )}
         skeleton={<RowCardsSkeleton />}
         emptyState={

@@ -20,14 +20,14 @@ function offsetPoint({ lat, lng }, distanceMeters, directionIndex) {
  * @param {import('../src/map/loadMap.js').CityMap} cityMap
  */
 export function findNearbyRoute(cityMap, destination, { distanceMeters, directionIndex }) {
-  const routes = Array.from({ length: DIRECTION_COUNT }, (_value, index) => directionIndex + index)
-    .map((index) => offsetPoint(destination, distanceMeters, index))
-    .filter(cityMap.isInServiceArea)
-    .map((origin) => cityMap.findRoute(origin, destination));
-  return routes.find((route) => isFullRoadRoute(route, distanceMeters)) ?? routes[0];
-}
+  const origins = Array.from({ length: DIRECTION_COUNT }, (_value, index) =>
+    offsetPoint(destination, distanceMeters, directionIndex + index),
+  ).filter(cityMap.isInServiceArea);
 
-/** An offshore origin snaps to the coast, which can be right beside the destination. */
-function isFullRoadRoute(route, distanceMeters) {
-  return route.distanceSource === 'road' && route.distanceMeters >= distanceMeters;
+  for (const origin of origins) {
+    const route = cityMap.findRoute(origin, destination);
+    // An offshore origin snaps to the coast, which can be right beside the destination.
+    if (route.distanceSource === 'road' && route.distanceMeters >= distanceMeters) return route;
+  }
+  return cityMap.findRoute(origins[0], destination);
 }

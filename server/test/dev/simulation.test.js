@@ -3,7 +3,6 @@ import { SIMULATED_DRIVERS } from '../../dev/seed/seedData.js';
 import { getRoutePosition } from '../../dev/simulation/routePosition.js';
 import { createSimulation, startSimulation } from '../../dev/simulation/simulation.js';
 import { runDispatchCycle } from '../../src/dispatch/dispatchJob.js';
-import { backdateOrders } from '../support/dispatchFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createNearbyDriver, getTrip, orderTrip, PICKUP } from '../support/tripFixtures.js';
 import { createCustomer, createDriver } from '../support/userFixtures.js';
@@ -27,9 +26,9 @@ async function orderSimulatedTrip(fields) {
 
 /** Makes the trip `seconds` older, runs one step, and returns the customer's view of the trip. */
 async function advanceTrip(trip, seconds) {
-  await backdateOrders(server, seconds);
   await server.context.database.queryRows(
-    'UPDATE trips SET accepted_at = accepted_at - $1::interval, started_at = started_at - $1',
+    `WITH backdated_offers AS (UPDATE trip_offers SET sent_at = sent_at - $1::interval)
+     UPDATE trips SET accepted_at = accepted_at - $1, started_at = started_at - $1`,
     [`${seconds} seconds`],
   );
   await simulation.runStep();

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import path from 'node:path';
 import { createWhatsAppOtpSender } from './auth/whatsAppOtpSender.js';
 import { readConfig } from './config.js';
@@ -36,7 +35,8 @@ const server = await startProductionServer().catch((error) => {
   process.exit(1);
 });
 const dispatchJob = startDispatchJob(server.context);
-const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+// npm forwards a signal that the process may also get directly, so a repeat must not end it.
+const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 logger.info({ host: config.host, port: server.port }, 'Listening');
 
 await stopSignal;

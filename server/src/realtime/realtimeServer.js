@@ -29,20 +29,32 @@ export async function createRealtimeServer(dependencies) {
     io.sockets.sockets.forEach((socket) => socket.conn.close());
   });
 
-  io.use(async (socket, next) => {
+  /** Resolves to the socket's caller. Otherwise it calls `refuse(code)` or closes the transport. */
+  async function authenticateSocket(socket, refuse) {
     try {
-      const caller = await authenticateToken(dependencies, socket.handshake.auth.token);
-      socket.data.userId = caller.id;
-      next();
+      return await authenticateToken(dependencies, socket.handshake.auth.token);
     } catch (error) {
       const { status, code } = convertToApiError(error);
-      if (status === 401 || status === 403) return next(new Error(code));
       if (status >= 500) logger.error({ err: error }, 'Socket handshake failed');
-      // The failure is temporary. A client retries after a closed transport, but not a refusal.
-      socket.conn.close();
+      if (status === 401 || status === 403) {
+        refuse(code);
+      } else {
+        // The failure is temporary. A client retries after a closed transport, but not a refusal.
+        socket.conn.close();
+      }
+      return undefined;
     }
+  }
+
+  io.use(async (socket, next) => {
+    socket.data.caller = await authenticateSocket(socket, (code) => next(new Error(code)));
+    if (socket.data.caller) next();
   });
-  io.on('connection', (socket) => socket.join(socket.data.userId));
+  io.on('connection', (socket) => {
+    socket.join(socket.data.caller.id);
+    // A session that ended during the handshake could not disconnect a socket outside its room.
+    authenticateSocket(socket, () => socket.disconnect(true));
+  });
 
   function emitToUser(userId, eventName, payload) {
     // The adapter would make this process's sockets wait for its NOTIFY to the other processes.

@@ -36,6 +36,8 @@ it('makes clients reconnect after a cut, and exchanges events with other process
   const driverClient = await connectSocket(unaffectedServer, driver.token);
   const customer = await createCustomer(server);
   const customerClient = await connectSocket(server, customer.token);
+  // The handshake's queries have ended by this reply, so the cut itself leaves the socket open.
+  await customer.api.get('/trips/active').expect(200);
 
   proxy.cutConnections();
   await once(customerClient.socket, 'connect');
@@ -64,6 +66,15 @@ it('returns 503 while the database is unreachable', async () => {
   expect(describeError(await createApiClient(server).get('/health'))).toBe(
     '503 service_unavailable',
   );
+});
+
+it('returns 503 when the database stops replying', async () => {
+  const customer = await createCustomer(server);
+  await customer.api.get('/trips/active').expect(200);
+
+  proxy.stall();
+
+  expect(describeError(await customer.api.get('/trips/active'))).toBe('503 service_unavailable');
 });
 
 it('applies a deadline that passed during an outage', async () => {

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { io } from 'socket.io-client';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createSessionTokens } from '../../src/auth/sessionTokens.js';
+import { connectSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createCustomer } from '../support/userFixtures.js';
 
@@ -67,4 +68,19 @@ it.each([
   await server.context.database.queryRows(`UPDATE users SET ${assignment}`);
 
   expect(await attemptHandshake({ token })).toBe(code);
+});
+
+it('disconnects a socket whose session ended during its handshake', async () => {
+  const customer = await createCustomer(server);
+  const { database } = server.context;
+  const { queryRow } = database;
+  vi.spyOn(database, 'queryRow').mockImplementationOnce(async (sql, values) => {
+    const callerRow = await queryRow(sql, values);
+    await customer.api.post('/auth/logout').expect(204);
+    return callerRow;
+  });
+
+  const { socket } = await connectSocket(server, customer.token);
+
+  await expect.poll(() => socket.active).toBe(false);
 });

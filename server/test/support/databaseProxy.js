@@ -8,16 +8,26 @@ export async function startDatabaseProxy(databaseUrl) {
   const target = new URL(databaseUrl);
   const port = await findFreePort();
   const connections = new Set();
+  let isStalled = false;
 
   const server = createServer((connection) => {
     connections.add(connection);
+    if (isStalled) connection.cork();
     const upstream = connect(Number(target.port || 5432), target.hostname);
     // pipeline destroys both sockets when either one fails, which is all that a proxy has to do.
     pipeline(connection, upstream, connection, () => connections.delete(connection));
   });
 
   async function open() {
+    isStalled = false;
+    connections.forEach((connection) => connection.uncork());
     if (!server.listening) await once(server.listen(port, '127.0.0.1'), 'listening');
+  }
+
+  /** Keeps the connections open, but withholds the database's replies until `open`. */
+  function stall() {
+    isStalled = true;
+    connections.forEach((connection) => connection.cork());
   }
 
   function cutConnections() {
@@ -33,5 +43,5 @@ export async function startDatabaseProxy(databaseUrl) {
 
   await open();
   const url = Object.assign(new URL(databaseUrl), { hostname: '127.0.0.1', port }).href;
-  return { url, open, cutConnections, close };
+  return { url, open, stall, cutConnections, close };
 }

@@ -78,4 +78,4 @@ CREATE TABLE trip_offers (
 
 CREATE UNIQUE INDEX trip_offers_one_accepted_per_trip ON trip_offers (trip_id)
   WHERE response = 'accepted';
-CREATE INDEX trip_offers_by_driver ON trip_offers (driver_id, response, close_reason);
+CREATE INDEX trip_offers_pending_by_driver ON trip_offers (driver_id) WHERE response = 'pending';

@@ -1,4 +1,5 @@
 import { CAIRO_TIME_ZONE } from '../db/cairoTime.js';
+import { getOfferCounts } from '../dispatch/tripOfferTotals.js';
 
 const CHART_DAY_COUNT = 7;
 
@@ -19,17 +20,9 @@ function listDailyEarnings(queryable, driverId, now) {
   );
 }
 
-function getLifetimeTotals(queryable, driverId) {
+function getTripTotals(queryable, driverId) {
   return queryable.queryRow(
-    `SELECT total_earnings_egp AS total_earnings, completed_trip_count, offer_counts.*
-     FROM driver_profiles, (
-       SELECT count(*) AS offers_received,
-         count(*) FILTER (WHERE response = 'accepted') AS offers_accepted,
-         count(*) FILTER (WHERE response = 'rejected') AS offers_rejected,
-         count(*) FILTER (WHERE response = 'missed') AS offers_missed,
-         count(*) FILTER (WHERE close_reason = 'taken') AS offers_taken_by_others
-       FROM trip_offers WHERE driver_id = $1
-     ) AS offer_counts
+    `SELECT total_earnings_egp AS total_earnings, completed_trip_count FROM driver_profiles
      WHERE user_id = $1`,
     [driverId],
   );
@@ -37,16 +30,16 @@ function getLifetimeTotals(queryable, driverId) {
 
 /** Returns the API's `DriverStats`, with days in Cairo that end on the day of the Date `now`. */
 export async function getDriverStats(queryable, driverId, now) {
-  const [lastSevenDays, { totalEarnings, completedTripCount, ...offerCounts }] = await Promise.all([
+  const [lastSevenDays, tripTotals, offerCounts] = await Promise.all([
     listDailyEarnings(queryable, driverId, now),
-    getLifetimeTotals(queryable, driverId),
+    getTripTotals(queryable, driverId),
+    getOfferCounts(queryable, driverId),
   ]);
   const { offersAccepted, offersReceived } = offerCounts;
   const ratePercent =
     offersReceived > 0 ? Math.round((100 * offersAccepted) / offersReceived) : null;
   return {
-    totalEarnings,
-    completedTripCount,
+    ...tripTotals,
     today: lastSevenDays.at(-1),
     lastSevenDays,
     adherence: { ratePercent, ...offerCounts },

@@ -2,6 +2,7 @@
 // row first; docs/dispatch.md states the lock order.
 import { publishClosedOffers } from '../dispatch/tripOfferEvents.js';
 import { closeOffersOfDriver, closeOffersOfTrip } from '../dispatch/tripOfferQueries.js';
+import { addOffersToTotals } from '../dispatch/tripOfferTotals.js';
 import { markDriverUnavailable } from '../drivers/driverQueries.js';
 import { ApiError } from '../http/apiError.js';
 import { publishTrip } from './tripEvents.js';
@@ -56,6 +57,7 @@ export async function endActiveTrip(context, transaction, trip, outcome) {
     const closeReason = outcome.status === 'expired' ? 'expired' : 'cancelled';
     const closedOffers = await closeOffersOfTrip(transaction, trip.id, closeReason);
     publishClosedOffers(context, transaction, closedOffers);
+    await addOffersToTotals(transaction, trip.id);
   }
   return publishTrip(context, transaction, trip.id);
 }

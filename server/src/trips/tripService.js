@@ -9,6 +9,7 @@ import {
   closeRejectedOffer,
   findOfferState,
 } from '../dispatch/tripOfferQueries.js';
+import { addOffersToTotals } from '../dispatch/tripOfferTotals.js';
 import { ApiError } from '../http/apiError.js';
 import { createFieldError } from '../http/createFieldError.js';
 import { getTripDetails } from './tripDetails.js';
@@ -52,6 +53,7 @@ export function acceptTrip(context, caller, tripId) {
     const acceptedTrip = await publishTrip(context, transaction, tripId);
     const closedOffers = await closeOffersOnAcceptance(transaction, tripId, caller.id);
     publishClosedOffers(context, transaction, closedOffers);
+    await addOffersToTotals(transaction, tripId);
     return acceptedTrip;
   });
 }

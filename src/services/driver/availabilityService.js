@@ -1,4 +1,5 @@
 import { updateAvailability } from '../../api/driverApi';
+import { socket } from '../../api/socketClient';
 import { i18n } from '../../i18n';
 import {
   findBlockingProblem,
@@ -38,7 +39,7 @@ function sendPendingStop() {
     const { driverProfile } = await updateAvailability({ available: false });
     updateDriverProfile(driverProfile);
     useAvailabilityStore.setState({ isStopPending: false });
-  });
+  }).catch((error) => logError('sendPendingStop', error));
 }
 
 function sendStart({ lat, lng }) {
@@ -52,9 +53,9 @@ function sendStart({ lat, lng }) {
 }
 
 /** Takes effect on the phone at once, even offline. The request repeats on each reconnection. */
-export async function stopAvailability() {
+export function stopAvailability() {
   useAvailabilityStore.setState({ isStarting: false, isStopPending: true });
-  await sendPendingStop().catch((error) => logError('sendPendingStop', error));
+  return sendPendingStop();
 }
 
 /** Resolves to false as soon as the driver leaves a problem unfixed. */
@@ -134,4 +135,6 @@ export async function startAvailability() {
 
 export function startAvailabilityService() {
   registerRefresh(sendPendingStop);
+  // The request can fail while the socket stays connected.
+  socket.on('trip:offer', sendPendingStop);
 }

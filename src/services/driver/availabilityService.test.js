@@ -1,5 +1,6 @@
 import {
   buildPosition,
+  buildTripOffer,
   deliverPosition,
   getLocationState,
   getRequestBodies,
@@ -166,12 +167,12 @@ describe('failures', () => {
     await sendResponse(buildDriver());
   });
 
-  it('repeats a failed switch-off on reconnection', async () => {
+  it.each(['connect', 'trip:offer'])('repeats a failed switch-off on %s', async (eventName) => {
     await startAndAnswer(true);
     fakeApi.setError(SET_AVAILABILITY, 'network_error');
     await stopAvailability();
 
-    fakeSocket.emit('connect');
+    fakeSocket.emit(eventName, buildTripOffer());
     await flushPromises();
 
     const requestedValues = getRequestBodies(SET_AVAILABILITY).map(({ available }) => available);

@@ -77,11 +77,12 @@ test('driver trip with a problem', async ({ server, openApp }) => {
 test('driver trip with the longest texts and no signal', async ({ server, openApp }) => {
   const customer = await createCustomer(server, { name: 'فاطمة الزهراء عبد الرحمن عبد المقصود' });
   const { driver } = await createTrip(server, 'accepted', { customer, ...LONGEST_ORDER });
-  const page = await openApp({ user: driver, fakeStates: { location: { isEnabled: false } } });
+  const page = await openApp({ user: driver, fakeStates: { location: NEARBY_LOCATION } });
   await expect(getButton(page, 'ابدأ المشوار')).toBeVisible();
 
+  await setFakeState(page, 'location', { isEnabled: false });
   await setFakeState(page, 'network', { isOnline: false });
-  await captureState(page, 'مفيش إنترنت', 'trip-longest-offline');
+  await captureState(page, 'الموقع مقفول', 'trip-longest-offline');
 
   await setFakeState(page, 'network', { isOnline: true });
   await setPositionAge(server, driver, 31 * 60);

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { MapScreen } from '../map/MapScreen';
 import { CallButton } from '../trip/CallButton';
 import { LoadNote } from '../trip/LoadNote';
@@ -13,8 +14,12 @@ import { NextStopBanner } from './NextStopBanner';
 import { TripProblemButton } from './TripProblemButton';
 import { TripStepButton } from './TripStepButton';
 
+/** On a short phone the stops lose their card, which leaves room for the map. */
 export function ActiveTripView({ trip }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
+  const fare = <Money amount={trip.fareEgp} size={isCompact ? 18 : 22} />;
+
   return (
     <MapScreen
       renderMap={(insets) => <DriverTripMap trip={trip} insets={insets} />}
@@ -35,13 +40,22 @@ export function ActiveTripView({ trip }) {
       <PersonRow
         name={trip.customer.name}
         subtitle={t('driver:trip.customer')}
-        avatarSize="medium"
-        trailing={<CallButton person={trip.customer} />}
+        avatarSize={isCompact ? 'small' : 'medium'}
+        trailing={
+          <>
+            {isCompact && fare}
+            <CallButton person={trip.customer} />
+          </>
+        }
       />
       <LoadNote note={trip.loadNote} />
-      <Card>
-        <TripStops trip={trip} trailing={<Money amount={trip.fareEgp} />} />
-      </Card>
+      {isCompact ? (
+        <TripStops trip={trip} />
+      ) : (
+        <Card>
+          <TripStops trip={trip} trailing={fare} />
+        </Card>
+      )}
     </MapScreen>
   );
 }

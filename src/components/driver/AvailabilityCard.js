@@ -12,16 +12,22 @@ import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { startAvailability, stopAvailability } from '../../services/driver/availabilityService';
 import { useIsOnline } from '../../store/connectionStore';
 import { useVerificationStatus } from '../../store/dutyStore';
+import { IconCircle } from '../ui/IconCircle';
 import { Notice } from '../ui/Notice';
 import { SwitchIndicator } from '../ui/Switch';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const APPEARANCE_BY_STATUS = {
-  off: { Icon: Power, ...tones.neutral },
-  starting: { Icon: LocateFixed, ...tones.primary },
-  available: { Icon: Radio, background: colors.success.DEFAULT, foreground: colors.white },
-  unreachable: { Icon: LocateOff, ...tones.warning },
+  off: { icon: Power, iconTone: 'solid', ...tones.neutral },
+  starting: { icon: LocateFixed, iconTone: 'solid', ...tones.primary },
+  available: {
+    icon: Radio,
+    iconTone: 'translucent',
+    background: colors.success.DEFAULT,
+    foreground: colors.white,
+  },
+  unreachable: { icon: LocateOff, iconTone: 'warning', ...tones.warning },
 };
 
 function getHintKey({ status, isOnline, isApproved }) {
@@ -38,8 +44,9 @@ export function AvailabilityCard() {
   const isApproved = useVerificationStatus() === 'approved';
   const isCompact = useIsCompactScreen();
   const start = useMutation({ mutationFn: startAvailability });
+  const canStart = isOnline && isApproved;
   const isAvailable = status === 'available';
-  const { Icon, background, foreground } = APPEARANCE_BY_STATUS[status];
+  const { icon, iconTone, background, foreground } = APPEARANCE_BY_STATUS[status];
   const hint = t(getHintKey({ status, isOnline, isApproved }));
 
   return (
@@ -57,11 +64,11 @@ export function AvailabilityCard() {
         style={{ backgroundColor: background }}
       >
         {!isCompact && (
-          <View
-            className={`h-12 w-12 items-center justify-center rounded-full ${isAvailable ? 'bg-white/15' : 'bg-white/80'}`}
-          >
-            <Icon size={22} color={foreground} />
-          </View>
+          <IconCircle
+            icon={icon}
+            tone={status === 'off' && !canStart ? 'neutral' : iconTone}
+            size={48}
+          />
         )}
         <View className="flex-1">
           <Text size={20} weight="bold" color={status === 'off' ? undefined : foreground}>

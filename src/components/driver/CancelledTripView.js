@@ -34,7 +34,7 @@ export function CancelledTripView({ trip }) {
           title={t(`driver:cancelled.${source}.title`)}
           message={t(`driver:cancelled.${source}.message`)}
         >
-          <CancelReasonNotice reason={trip.cancelReason} />
+          {source !== 'expiry' && <CancelReasonNotice reason={trip.cancelReason} />}
           <Card>
             <TripStops trip={trip} />
           </Card>

@@ -24,13 +24,15 @@ export function DriverHomeMap({ insets }) {
 
 export function DriverTripMap({ trip, insets }) {
   const position = useDriverPosition();
+  const hasStarted = trip.status === 'started';
   return (
     <TripMap
       {...insets}
-      pickup={trip.pickup}
+      pickup={hasStarted ? undefined : trip.pickup}
       dropoff={trip.dropoff}
       driver={position}
       polyline={trip.polyline}
+      routeStart={hasStarted ? position : undefined}
       isApproximate={trip.distanceSource !== 'road'}
     />
   );

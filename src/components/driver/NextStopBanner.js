@@ -6,7 +6,7 @@ import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { navigateToStop } from '../../services/driver/driverTripService';
 import { useDriverPositionStore } from '../../store/dutyStore';
 import { calculateDistanceMeters } from '../../utils/distance';
-import { formatDistance, joinDetails } from '../../utils/formatters';
+import { formatDistance, joinDetails, splitAddress } from '../../utils/formatters';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -31,13 +31,8 @@ export function NextStopBanner({ trip }) {
         <Text size={13} color={colors.primary.outline}>
           {joinDetails(instruction, pickupDistance)}
         </Text>
-        <Text
-          size={isCompact ? 14 : 16}
-          weight="semibold"
-          color={colors.white}
-          numberOfLines={isCompact ? 1 : 2}
-        >
-          {stop.address}
+        <Text size={isCompact ? 16 : 18} weight="semibold" color={colors.white} numberOfLines={1}>
+          {splitAddress(stop.address).title}
         </Text>
       </View>
       <Button

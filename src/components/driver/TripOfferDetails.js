@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 const MIN_THREE_DIGIT_FARE = 100;
 const RING_SIZES = {
   regular: { diameter: 200, fareSize: 56, longFareSize: 36, labelSize: 16 },
-  compact: { diameter: 136, fareSize: 26, longFareSize: 22, labelSize: 12 },
+  compact: { diameter: 144, fareSize: 36, longFareSize: 26, labelSize: 13 },
 };
 
 function FareCountdown({ tripOffer, size }) {

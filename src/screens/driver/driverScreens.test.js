@@ -134,12 +134,13 @@ describe('trip', () => {
 
     const texts = await listRenderedTexts(moveDriver);
 
-    expect(texts).toEqual(['روح للعميل · 200 متر', PICKUP.address, 'الاتجاهات']);
+    expect(texts).toEqual(['روح للعميل · 200 متر', 'زهران مول', 'الاتجاهات']);
   });
 
   it('navigates to the pick-up, and to the drop-off after the start', async () => {
     const startedTrip = buildAcceptedTrip({ status: 'started', version: 3 });
     fakeApi.setResponse('POST /trips/trip-1/start', startedTrip);
+    await advanceTime(1_000);
 
     await pressButton('الاتجاهات');
     await pressButton('ابدأ المشوار');
@@ -148,6 +149,12 @@ describe('trip', () => {
     expect(getOpenedUrls()).toEqual(
       [PICKUP, DROPOFF].map(({ lat, lng }) => `google.navigation:q=${lat},${lng}`),
     );
+  });
+
+  it('does not start on the second tap of a double tap on Accept', async () => {
+    await pressButton('ابدأ المشوار');
+
+    expect(fakeApi.getRequests('POST /trips/trip-1/start')).toEqual([]);
   });
 
   it('calls the customer', async () => {

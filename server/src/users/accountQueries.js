@@ -2,7 +2,7 @@ import { ApiError } from '../http/apiError.js';
 import { normalizeArabic } from '../text/normalizeArabic.js';
 
 const SELECT_ACCOUNT = `
-  SELECT id, phone, role, blocked, deletion_requested_at
+  SELECT id, phone, role, blocked, blocked_reason, deletion_requested_at
   FROM users WHERE deleted_at IS NULL`;
 
 /** Locks a user's row, ahead of any trip or driver profile. Throws for an unknown or erased user. */

@@ -20,6 +20,7 @@ export function blockUser(context, { adminId, userId, reason }) {
   return context.database.runTransaction(async (transaction) => {
     const account = await lockAccount(transaction, userId);
     if (account.role === 'admin') throw new ApiError('admin_protected');
+    if (account.blockedReason === reason) return findUser(transaction, userId);
 
     await cancelTripOfBlockedUser(context, transaction, userId);
     await updateBlock(transaction, userId, reason);

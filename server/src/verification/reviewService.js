@@ -35,7 +35,9 @@ export function approveDriver(context, { adminId, userId, submittedAt }) {
 /** Rejects a submission or withdraws an approval. A trip in progress continues. */
 export function rejectDriver(context, { adminId, userId, reason }) {
   return context.database.runTransaction(async (transaction) => {
-    await lockSubmission(transaction, userId);
+    const submission = await lockSubmission(transaction, userId);
+    if (submission.rejectReason === reason) return findUser(transaction, userId);
+
     await endAvailability(context, transaction, userId);
     await updateDecision(transaction, userId, { verification: 'rejected', rejectReason: reason });
     await recordAdminAction(transaction, { adminId, action: 'reject_driver', targetId: userId });

@@ -1,7 +1,7 @@
 /** Returns undefined for a user who has never been a driver. */
 export function findSubmission(queryable, userId) {
   return queryable.queryRow(
-    `SELECT plate, verification, submitted_at, selfie_file, id_image_file
+    `SELECT plate, verification, reject_reason, submitted_at, selfie_file, id_image_file
      FROM driver_profiles WHERE user_id = $1`,
     [userId],
   );

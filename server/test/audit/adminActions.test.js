@@ -88,6 +88,18 @@ it('labels a cancelled trip with its reference number', async () => {
   ]);
 });
 
+it.each([
+  ['block_user', (id) => `/admin/users/${id}/block`],
+  ['reject_driver', (id) => `/admin/drivers/${id}/reject`],
+])('records a repeated %s once', async (action, getPath) => {
+  const { id } = await createDriver(server);
+
+  await admin.api.post(getPath(id)).send(REASON_REQUEST).expect(200);
+  await admin.api.post(getPath(id)).send(REASON_REQUEST).expect(200);
+
+  expect(await listActionNames()).toEqual([action]);
+});
+
 it('records nothing for a refused action', async () => {
   await admin.api.post(`/admin/users/${admin.id}/block`).send(REASON_REQUEST).expect(409);
 

@@ -43,7 +43,7 @@ export function closeRing(ring) {
   return [...ring, ring[0]];
 }
 
-export function findNearestOnSegment(point, [from, to]) {
+function findNearestOnSegment(point, [from, to]) {
   const [deltaX, deltaY] = [to[0] - from[0], to[1] - from[1]];
   const dotProduct = (point[0] - from[0]) * deltaX + (point[1] - from[1]) * deltaY;
   const fraction = dotProduct / (deltaX ** 2 + deltaY ** 2);

@@ -5,7 +5,7 @@ import {
   convertToRadians,
   METERS_PER_DEGREE,
 } from './geometry.js';
-import { groupBy } from './places/collections.js';
+import { groupBy } from './collections.js';
 
 const SERVICE_MARGIN_METERS = 10_000;
 const DENSITY_CELL_DEGREES = 0.02;

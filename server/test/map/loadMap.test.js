@@ -1,16 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { createFeature } from '../../src/map/import/createFeature.js';
 import { writeMapDirectory } from '../../src/map/import/writeMapDirectory.js';
 import { loadMap } from '../../src/map/loadMap.js';
 import { createWorkspace } from './import/createWorkspace.js';
-import { createPoint, createRoad } from './routing/roadFixtures.js';
-
-function createMosque(name, offset) {
-  const { lat, lng } = createPoint(offset);
-  return createFeature('Point', [lng, lat], { name, category: 'mosque' });
-}
+import { createPlace, createPoint } from './mapFixtures.js';
+import { createRoad } from './routing/roadFixtures.js';
 
 // A crossroads at [500, 500], with one road continuing 20 km east.
 const TOWN_MAP = {
@@ -20,7 +15,10 @@ const TOWN_MAP = {
     createRoad([500, 400], [500, 500], [500, 600]),
     createRoad([600, 500], [20_000, 500]),
   ],
-  places: [createMosque('مسجد النور', [510, 510]), createMosque('مسجد الفتح', [510, 50_000])],
+  places: [
+    createPlace('مسجد النور', 'mosque', [510, 510]),
+    createPlace('مسجد الفتح', 'mosque', [510, 50_000]),
+  ],
   areas: [],
 };
 

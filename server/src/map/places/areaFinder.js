@@ -1,5 +1,5 @@
 import { formatName, formatNear, formatOffset, formatVicinity } from './addressText.js';
-import { groupBy } from './collections.js';
+import { groupBy } from '../collections.js';
 import { getBoundsCenter } from './featureGeometry.js';
 import { createSpatialIndex } from './spatialIndex.js';
 

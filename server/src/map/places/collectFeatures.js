@@ -1,5 +1,5 @@
 import { calculateBounds } from '../geometry.js';
-import { groupBy } from './collections.js';
+import { groupBy } from '../collections.js';
 import { areLinesAdjacent, createLine } from './featureGeometry.js';
 import { createNameKey } from './tokenizer.js';
 

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import SearchableMap from 'minisearch/SearchableMap';
-import { appendToGroup } from './collections.js';
+import { appendToGroup } from '../collections.js';
 import { createNameKey, createSynonymKey, listNameTokens } from './tokenizer.js';
 import { CATEGORY_WORDS } from './vocabulary.js';
 

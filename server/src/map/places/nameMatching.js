@@ -5,18 +5,19 @@ import { findWordRanges, listNameTokens, splitWords } from './tokenizer.js';
 function alignWords(query, nameTokens) {
   const pairs = [];
   for (const token of nameTokens) {
-    for (const { wordMask, cost } of query.readingsByTerm.get(token.term) ?? []) {
-      pairs.push({ queryMask: wordMask, nameMask: token.wordMask, cost });
+    for (const { wordMask, cost, isPrefix } of query.wordMatchesByTerm.get(token.term) ?? []) {
+      pairs.push({ queryMask: wordMask, nameMask: token.wordMask, cost, isPrefix });
     }
   }
   pairs.sort((a, b) => a.cost - b.cost);
 
-  const alignment = { queryMask: 0, nameMask: 0, cost: 0 };
-  for (const { queryMask, nameMask, cost } of pairs) {
+  const alignment = { queryMask: 0, nameMask: 0, cost: 0, isPrefix: false };
+  for (const { queryMask, nameMask, cost, isPrefix } of pairs) {
     if (queryMask & alignment.queryMask || nameMask & alignment.nameMask) continue;
     alignment.queryMask |= queryMask;
     alignment.nameMask |= nameMask;
     alignment.cost += cost;
+    alignment.isPrefix ||= isPrefix;
   }
   return alignment;
 }
@@ -51,11 +52,25 @@ function calculateNameCost(query, name, matchedMask) {
   return baseCost + Math.min(cost, COSTS.maxUnmatchedNameWords);
 }
 
+/** Ranks the names that only complete the last word of `query` by the letters that they add. */
+function calculateAlignmentCost(query, name, alignment) {
+  const isCompletion = name.words.length === query.words.length && name.key.startsWith(query.key);
+  if (!isCompletion) return alignment.cost;
+  return Math.min(alignment.cost, (name.key.length - query.key.length) * COSTS.untypedLetter);
+}
+
 /** Compares `query` with one indexed name. `cost` ranks it; the other fields say what differs. */
 export function matchName(query, name) {
   if (name.key === query.key || name.synonymKey === query.synonymKey) {
     const cost = name.key === query.key ? 0 : COSTS.synonym;
-    return { name, cost, spellingCost: cost, missingWordCount: 0, isTypeMissing: false };
+    return {
+      name,
+      cost,
+      spellingCost: cost,
+      missingWordCount: 0,
+      isTypeMissing: false,
+      isPrefix: false,
+    };
   }
   const alignment = alignWords(query, name.tokens);
   const unmatched = measureUnmatchedWords(
@@ -65,10 +80,14 @@ export function matchName(query, name) {
   );
   return {
     name,
-    cost: alignment.cost + unmatched.cost + calculateNameCost(query, name, alignment.nameMask),
+    cost:
+      calculateAlignmentCost(query, name, alignment) +
+      unmatched.cost +
+      calculateNameCost(query, name, alignment.nameMask),
     spellingCost: alignment.cost,
     missingWordCount: unmatched.specificCount,
     isTypeMissing: unmatched.typeCount > 0,
+    isPrefix: alignment.isPrefix,
   };
 }
 

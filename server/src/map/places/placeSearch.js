@@ -20,13 +20,14 @@ function getImportance(query, feature, origin) {
 
 function listCandidates(query, matches, origin) {
   const candidates = [];
-  for (const { name, cost } of matches) {
+  for (const { name, cost, isPrefix } of matches) {
     const nameCost = name.isAlias ? cost + COSTS.alias : cost;
     for (const feature of name.features) {
       candidates.push({
         feature,
         name,
         origin,
+        isPrefix,
         cost: nameCost - getImportance(query, feature, origin),
       });
     }
@@ -34,12 +35,12 @@ function listCandidates(query, matches, origin) {
   return candidates;
 }
 
-/** The best exact match leads, so that nearer variants of its name cannot push it off the list. */
+/** The best exact match is first, so that nearer variants of its name cannot displace it. */
 function selectResults(query, candidates) {
   const isExact = ({ name }) => name.key === query.key && !name.isAlias && !isTypeQuery(query);
-  const leaders = selectBestCandidates(candidates.filter(isExact), 1);
-  const others = candidates.filter(({ feature }) => feature !== leaders[0]?.candidate.feature);
-  return [...leaders, ...selectBestCandidates(others, MAX_RESULT_COUNT - leaders.length)];
+  const exactResults = selectBestCandidates(candidates.filter(isExact), 1);
+  const others = candidates.filter(({ feature }) => feature !== exactResults[0]?.candidate.feature);
+  return [...exactResults, ...selectBestCandidates(others, MAX_RESULT_COUNT - exactResults.length)];
 }
 
 /** Shows a matched Arabic alias, since people often know a street only by its former name. */

@@ -1,4 +1,4 @@
-import { appendToGroup } from './collections.js';
+import { appendToGroup } from '../collections.js';
 import { COSTS } from './rankingCosts.js';
 import { createNameKey, createSynonymKey, listQueryTokens } from './tokenizer.js';
 import { getSynonyms } from './vocabulary.js';
@@ -8,8 +8,8 @@ import { getSynonyms } from './vocabulary.js';
  * @property {string} key
  * @property {string} synonymKey
  * @property {import('./tokenizer.js').Word[]} words
- * @property {Map<string, { wordMask: number, cost: number }[]>} readingsByTerm For each term of
- *   the index, the query words that can stand for it.
+ * @property {Map<string, { wordMask: number, cost: number, isPrefix: boolean }[]>} wordMatchesByTerm
+ *   For each term of the index, the query words that match it.
  * @property {{ wordMask: number, isPrefix: boolean, names: object[] }[]} postings The names under
  *   each of those terms.
  */
@@ -33,7 +33,7 @@ function allowsTypo({ term, wordMask, form }, words) {
   return term.length >= MIN_TYPO_TERM_LENGTH || words.length > 1;
 }
 
-/** Returns `{ cost, names }` for each term of `namesByTerm` that `token` can stand for. */
+/** Returns `{ cost, names }` for each term of `namesByTerm` that `token` matches. */
 function expandToken(namesByTerm, token, words) {
   const expansions = new Map();
   const addTerm = (term, cost, names = namesByTerm.get(term)) => {
@@ -59,12 +59,12 @@ function expandToken(namesByTerm, token, words) {
 
 /** @returns {Query} */
 export function expandQuery(namesByTerm, words) {
-  const readingsByTerm = new Map();
+  const wordMatchesByTerm = new Map();
   const postings = [];
   for (const token of listQueryTokens(words)) {
     for (const [term, { cost, names }] of expandToken(namesByTerm, token, words)) {
-      appendToGroup(readingsByTerm, term, { wordMask: token.wordMask, cost });
       const isPrefix = cost === COSTS.prefix || cost === COSTS.prefixWithoutArticle;
+      appendToGroup(wordMatchesByTerm, term, { wordMask: token.wordMask, cost, isPrefix });
       postings.push({ wordMask: token.wordMask, isPrefix, names });
     }
   }
@@ -72,7 +72,7 @@ export function expandQuery(namesByTerm, words) {
     key: createNameKey(words),
     synonymKey: createSynonymKey(words),
     words,
-    readingsByTerm,
+    wordMatchesByTerm,
     postings,
   };
 }

@@ -1,4 +1,4 @@
-import { groupBy } from './collections.js';
+import { groupBy } from '../collections.js';
 import { getBoundsCenter } from './featureGeometry.js';
 import { createSynonymKey, splitWords } from './tokenizer.js';
 import { CATEGORY_WORDS, findLeadingTypeWord } from './vocabulary.js';

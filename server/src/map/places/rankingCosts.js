@@ -8,6 +8,10 @@ export const COSTS = {
   alias: 0.5,
   prefix: 1,
   prefixWithoutArticle: 2,
+  /** Replaces `prefix`, when lower, for a name that only adds letters to the query's last word. */
+  untypedLetter: 0.35,
+  /** A prefix match after its nearest namesake, so that other completions are listed first. */
+  repeatedCompletion: 2,
   /** The same specific words, in another order or without the type word. */
   rewordedName: 2,
   /** The name has specific words that the query lacks. */

@@ -1,5 +1,5 @@
 import { normalizeArabic } from '../../text/normalizeArabic.js';
-import { memoize } from './collections.js';
+import { memoize } from '../collections.js';
 import { getSynonyms, getWordKind } from './vocabulary.js';
 
 /**

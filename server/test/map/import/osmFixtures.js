@@ -13,7 +13,7 @@ export const SQUARE_NODES = [
   { id: 4, lng: 30, lat: 31.01 },
 ];
 
-export const RESIDENTIAL_WAY = { nodeIds: [1, 2], tags: { highway: 'residential' } };
+const RESIDENTIAL_WAY = { nodeIds: [1, 2], tags: { highway: 'residential' } };
 
 export function listSquarePositions(...nodeIds) {
   return nodeIds.map((id) => [SQUARE_NODES[id - 1].lng, SQUARE_NODES[id - 1].lat]);

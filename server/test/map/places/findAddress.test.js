@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { ORIGIN, createPlace, createPoint, createRoad, createTestGeocoder } from './testMap.js';
+import { ORIGIN, createPlace, createPoint } from '../mapFixtures.js';
+import { createStreet, createTestGeocoder } from './testMap.js';
 
 const quarter = createPlace('سموحة', 'area', [600, 0]);
 
 function createStreetAt(northMeters, name = 'شارع النصر') {
-  return createRoad(name, [-1000, northMeters], [1000, northMeters]);
+  return createStreet(name, [-1000, northMeters], [1000, northMeters]);
 }
 
 function createMosqueAt(northMeters) {
@@ -31,7 +32,7 @@ describe('findAddress', () => {
     ],
     [
       'on an unnamed road beside a landmark',
-      [createRoad(undefined, [0, -100], [0, 100]), createMosqueAt(50)],
+      [createStreet(undefined, [0, -100], [0, 100]), createMosqueAt(50)],
       'بجوار مسجد النور، سموحة',
     ],
     ['behind a street', [createStreetAt(90)], 'بالقرب من شارع النصر، سموحة'],
@@ -47,7 +48,7 @@ describe('findAddress', () => {
   });
 
   it('names the nearest street, not the one whose bounding box contains the pin', () => {
-    const diagonalStreet = createRoad('شارع الترعة', [-20, 300], [300, -20]);
+    const diagonalStreet = createStreet('شارع الترعة', [-20, 300], [300, -20]);
 
     expect(findOriginAddress([diagonalStreet, createStreetAt(-15)])).toBe('شارع النصر');
   });
@@ -99,7 +100,7 @@ describe('findAddress', () => {
   });
 
   it('returns words on a map without names', () => {
-    expect(findOriginAddress([createRoad(undefined, [0, 0], [100, 0])])).toBe(
+    expect(findOriginAddress([createStreet(undefined, [0, 0], [100, 0])])).toBe(
       'مكان محدد على الخريطة',
     );
   });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { ORIGIN, createPlace, createRoad, createTestGeocoder } from './testMap.js';
+import { ORIGIN, createPlace } from '../mapFixtures.js';
+import { createStreet, createTestGeocoder } from './testMap.js';
 
 const STREET_NAMES = [
   'شارع عبد المنعم رياض',
@@ -16,7 +17,7 @@ const STREET_NAMES = [
 const AREA_NAMES = ['العصافرة', 'سيدي بشر', 'أبو تلات', 'فيكتوريا', 'الحي العاشر', 'جليم'];
 
 const { searchPlaces } = createTestGeocoder([
-  ...STREET_NAMES.map((name, index) => createRoad(name, [0, index * 500], [400, index * 500])),
+  ...STREET_NAMES.map((name, index) => createStreet(name, [0, index * 500], [400, index * 500])),
   ...AREA_NAMES.map((name, index) => createPlace(name, 'area', [index * 3000, -3000])),
   createPlace('مسجد الفتح', 'mosque'),
   createPlace('مستشفى الأطفال', 'hospital'),
@@ -72,7 +73,7 @@ describe('searchPlaces query kinds', () => {
   );
 
   it('returns no results on a map without names', () => {
-    const geocoder = createTestGeocoder([createRoad(undefined, [0, 0], [100, 0])]);
+    const geocoder = createTestGeocoder([createStreet(undefined, [0, 0], [100, 0])]);
 
     expect(geocoder.searchPlaces('شارع', ORIGIN)).toEqual([]);
   });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { ORIGIN, createPlace, createRoad, createTestGeocoder, getNames } from './testMap.js';
+import { ORIGIN, createPlace } from '../mapFixtures.js';
+import { createStreet, createTestGeocoder, getNames } from './testMap.js';
 
 function searchFromOrigin(query, features) {
   return createTestGeocoder(features).searchPlaces(query, ORIGIN);
@@ -20,9 +21,9 @@ describe('searchPlaces ranking', () => {
 
   it('orders namesakes by distance, whatever their road class', () => {
     const results = searchFromOrigin('شارع النصر', [
-      createRoad('شارع النصر', [0, 3000], [500, 3000], { highway: 'primary' }),
-      createRoad('شارع النصر', [0, 5000], [500, 5000]),
-      createRoad('شارع النصر', [0, 1000], [500, 1000]),
+      createStreet('شارع النصر', [0, 3000], [500, 3000], { highway: 'primary' }),
+      createStreet('شارع النصر', [0, 5000], [500, 5000]),
+      createStreet('شارع النصر', [0, 1000], [500, 1000]),
     ]);
 
     expect(results.map((result) => result.distanceMeters)).toEqual([1000, 3000, 5000]);
@@ -30,8 +31,8 @@ describe('searchPlaces ranking', () => {
 
   it('orders streets by the distance to the street and not to its bounding box', () => {
     const [firstResult] = searchFromOrigin('شارع النصر', [
-      createRoad('شارع النصر', [-100, 3000], [3000, -100]),
-      createRoad('شارع النصر', [0, -800], [100, -800]),
+      createStreet('شارع النصر', [-100, 3000], [3000, -100]),
+      createStreet('شارع النصر', [0, -800], [100, -800]),
     ]);
 
     expect(firstResult.distanceMeters).toBe(800);
@@ -39,8 +40,8 @@ describe('searchPlaces ranking', () => {
 
   it('ranks a distant exact name before a nearby main road that differs by an article', () => {
     const results = searchFromOrigin('شارع نصر', [
-      createRoad('شارع النصر', [0, 0], [500, 0], { highway: 'primary' }),
-      createRoad('شارع نصر', [0, 9000], [100, 9000]),
+      createStreet('شارع النصر', [0, 0], [500, 0], { highway: 'primary' }),
+      createStreet('شارع نصر', [0, 9000], [100, 9000]),
     ]);
 
     expect(getNames(results)).toEqual(['شارع نصر', 'شارع النصر']);
@@ -48,9 +49,9 @@ describe('searchPlaces ranking', () => {
 
   it('ranks a main road, typed with a synonym, right after the nearest exact name', () => {
     const results = searchFromOrigin('شارع الحرية', [
-      createRoad('شارع الحرية', [0, 1000], [100, 1000]),
-      createRoad('شارع الحرية', [0, 2000], [100, 2000]),
-      createRoad('طريق الحرية', [0, -3000], [5000, -3000], { highway: 'primary' }),
+      createStreet('شارع الحرية', [0, 1000], [100, 1000]),
+      createStreet('شارع الحرية', [0, 2000], [100, 2000]),
+      createStreet('طريق الحرية', [0, -3000], [5000, -3000], { highway: 'primary' }),
     ]);
 
     expect(getNames(results)).toEqual(['شارع الحرية', 'طريق الحرية', 'شارع الحرية']);
@@ -90,9 +91,30 @@ describe('searchPlaces ranking', () => {
   });
 });
 
+describe('searchPlaces with an unfinished last word', () => {
+  it('lists every completion before a second namesake', () => {
+    const results = searchFromOrigin('شارع ابن الخط', [
+      createStreet('شارع ابن الخطاب', [0, 0], [100, 0]),
+      createStreet('شارع ابن الخطاب', [0, 1000], [100, 1000]),
+      createStreet('شارع ابن الخطيب', [0, 9000], [100, 9000]),
+    ]);
+
+    expect(getNames(results)).toEqual(['شارع ابن الخطاب', 'شارع ابن الخطيب', 'شارع ابن الخطاب']);
+  });
+
+  it('ranks a short completion before a somewhat nearer long one', () => {
+    const results = searchFromOrigin('شارع العل', [
+      createStreet('شارع العلويين', [0, 1000], [100, 1000]),
+      createStreet('شارع العلا', [0, 3000], [100, 3000]),
+    ]);
+
+    expect(getNames(results)).toEqual(['شارع العلا', 'شارع العلويين']);
+  });
+});
+
 describe('searchPlaces with over a thousand matching names', () => {
   const streets = Array.from({ length: 1200 }, (_, index) =>
-    createRoad(`شارع النصر ${index + 1}`, [0, index * 10], [100, index * 10]),
+    createStreet(`شارع النصر ${index + 1}`, [0, index * 10], [100, index * 10]),
   );
 
   it('returns the ten nearest', () => {
@@ -102,7 +124,7 @@ describe('searchPlaces with over a thousand matching names', () => {
   });
 
   it('ranks a distant exact name first', () => {
-    const exactStreet = createRoad('شارع النص', [30_000, 0], [30_100, 0]);
+    const exactStreet = createStreet('شارع النص', [30_000, 0], [30_100, 0]);
 
     expect(searchFromOrigin('شارع النص', [...streets, exactStreet])[0].name).toBe('شارع النص');
   });

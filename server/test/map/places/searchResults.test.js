@@ -1,17 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import {
-  ORIGIN,
-  createPlace,
-  createPoint,
-  createRoad,
-  createTestGeocoder,
-  getNames,
-} from './testMap.js';
+import { ORIGIN, createPlace, createPoint } from '../mapFixtures.js';
+import { createStreet, createTestGeocoder, getNames } from './testMap.js';
 
 describe('searchPlaces result fields', () => {
   const { searchPlaces } = createTestGeocoder([
     createPlace('سموحة', 'area'),
-    createRoad('شارع النصر', [0, 0], [1000, 0], { aliases: ['شارع الترعة', 'Nasr Street'] }),
+    createStreet('شارع النصر', [0, 0], [1000, 0], { aliases: ['شارع الترعة', 'Nasr Street'] }),
     createPlace('مسجد النور', 'mosque', [0, 40]),
   ]);
 
@@ -60,9 +54,9 @@ describe('searchPlaces result fields', () => {
 describe('searchPlaces namesakes', () => {
   it('merges the ways and carriageways of a street into one result', () => {
     const { searchPlaces } = createTestGeocoder([
-      createRoad('شارع مصطفى كامل', [0, 0], [1000, 0]),
-      createRoad('شارع مصطفى كامل', [3000, 20], [2000, 20]),
-      createRoad('شارع مصطفي كامل', [1000, 0], [2000, 0]),
+      createStreet('شارع مصطفى كامل', [0, 0], [1000, 0]),
+      createStreet('شارع مصطفى كامل', [3000, 20], [2000, 20]),
+      createStreet('شارع مصطفي كامل', [1000, 0], [2000, 0]),
     ]);
 
     expect(searchPlaces('مصطفى كامل')).toHaveLength(1);
@@ -73,8 +67,8 @@ describe('searchPlaces namesakes', () => {
     ['residential', 2],
   ])('counts two %s ways 600 m apart as %i results', (highway, expectedCount) => {
     const { searchPlaces } = createTestGeocoder([
-      createRoad('شارع السلام', [0, 0], [400, 0], { highway }),
-      createRoad('شارع السلام', [1000, 0], [1400, 0], { highway }),
+      createStreet('شارع السلام', [0, 0], [400, 0], { highway }),
+      createStreet('شارع السلام', [1000, 0], [1400, 0], { highway }),
     ]);
 
     expect(searchPlaces('السلام')).toHaveLength(expectedCount);

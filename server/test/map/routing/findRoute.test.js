@@ -1,7 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createRouter } from '../../../src/map/routing/createRouter.js';
 import { buildRoadGraph } from '../../../src/map/routing/roadGraph.js';
-import { createOneWayRoad, createPoint, createRoad, findTestRoute } from './roadFixtures.js';
+import { createPoint } from '../mapFixtures.js';
+import { createOneWayRoad, createRoad, findTestRoute } from './roadFixtures.js';
 
 const straightRoad = createRoad([0, 0], [4000, 0]);
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { calculateDistanceMeters } from '../../../src/map/geometry.js';
-import { createOneWayRoad, createPoint, createRoad, findTestRoute } from './roadFixtures.js';
+import { createPoint } from '../mapFixtures.js';
+import { createOneWayRoad, createRoad, findTestRoute } from './roadFixtures.js';
 
 const GRID_SIZE = 6;
 const NODE_COUNT = GRID_SIZE ** 2;

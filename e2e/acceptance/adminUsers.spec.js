@@ -3,8 +3,9 @@ import {
   createCustomer,
   createDriver,
 } from '../../server/test/support/userFixtures.js';
+import { getField } from '../support/accountActions.js';
 import { getButton, getVisibleText } from '../support/actions.js';
-import { getField, getRow, openAdminScreen } from '../support/adminActions.js';
+import { getRow, openAdminScreen } from '../support/adminActions.js';
 import { createDeletionRequest, createPendingDriver } from '../support/adminData.js';
 import { expectCustomerHome } from '../support/customerActions.js';
 import { getAvailableSwitch } from '../support/driverActions.js';
@@ -43,8 +44,10 @@ test('check 11: a blocked customer sees the blocked screen', async ({ server, op
   await expectCustomerHome(customerPage);
 
   const adminPage = await openAdminScreen({ server, openApp }, 'المستخدمون');
-  await adminPage.getByRole('textbox').fill('٠١٠ ٩٨٧');
-  await adminPage.waitForResponse(/\/admin\/users\?q=./);
+  await Promise.all([
+    adminPage.waitForResponse(/\/admin\/users\?q=./),
+    adminPage.getByRole('textbox').fill('٠١٠ ٩٨٧'),
+  ]);
   await getRow(adminPage, customer.name).click();
   await getButton(adminPage, 'إيقاف الحساب').click();
   await adminPage.getByRole('radio', { name: 'طلبات وهمية' }).click();

@@ -1,7 +1,8 @@
 import { createTrip } from '../../server/test/support/tripFixtures.js';
 import { createAdmin, createCustomer } from '../../server/test/support/userFixtures.js';
+import { getField } from '../support/accountActions.js';
 import { getButton, getVisibleText } from '../support/actions.js';
-import { getField, getRow, getSheetButton, openAdminScreen } from '../support/adminActions.js';
+import { getRow, getSheetButton, openAdminScreen } from '../support/adminActions.js';
 import { createPromotion, getCairoDate, LONGEST_NAME } from '../support/adminData.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';

@@ -1,5 +1,5 @@
 import { createTrip } from '../../server/test/support/tripFixtures.js';
-import { createAdmin } from '../../server/test/support/userFixtures.js';
+import { createAdmin, createCustomer } from '../../server/test/support/userFixtures.js';
 import { failRequests, getButton, getVisibleText, stallRequests } from '../support/actions.js';
 import { getRow } from '../support/adminActions.js';
 import { createDeletionRequest, createPendingDriver } from '../support/adminData.js';
@@ -16,19 +16,28 @@ const SCREENS = [
   ['audit', 'سجل الإجراءات', '/admin/actions', 'السجل فارغ'],
 ];
 
+/** Captures the screen that tapping `rowTexts` in turn opens, while `pathname` loads and fails. */
+async function captureLoadingAndError(page, { screenName, pathname, rowTexts }) {
+  async function openScreen() {
+    for (const rowText of rowTexts) await getRow(page, rowText).click();
+  }
+
+  await stallRequests(page, pathname);
+  await openScreen();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, `admin-${screenName}-loading`);
+
+  await failRequests(page, pathname);
+  await page.reload();
+  await openScreen();
+  await expect(getButton(page, 'أعد المحاولة')).toBeVisible();
+  await captureScreen(page, `admin-${screenName}-error`);
+}
+
 for (const [screenName, title, pathname, initialText] of SCREENS) {
   test(`admin ${screenName} states`, async ({ server, openApp }) => {
     const page = await openApp({ user: await createAdmin(server) });
-    await stallRequests(page, pathname);
-    await getRow(page, title).click();
-    await expect(page.getByRole('progressbar')).toBeVisible();
-    await captureScreen(page, `admin-${screenName}-loading`);
-
-    await failRequests(page, pathname);
-    await page.reload();
-    await getRow(page, title).click();
-    await expect(getButton(page, 'أعد المحاولة')).toBeVisible();
-    await captureScreen(page, `admin-${screenName}-error`);
+    await captureLoadingAndError(page, { screenName, pathname, rowTexts: [title] });
 
     await page.unrouteAll();
     await getButton(page, 'أعد المحاولة').click();
@@ -36,6 +45,33 @@ for (const [screenName, title, pathname, initialText] of SCREENS) {
     await captureScreen(page, `admin-${screenName}-initial`);
   });
 }
+
+test('admin review detail states', async ({ server, openApp }) => {
+  const driver = await createPendingDriver(server);
+  await captureLoadingAndError(await openApp({ user: await createAdmin(server) }), {
+    screenName: 'review',
+    pathname: `/admin/users/${driver.id}`,
+    rowTexts: ['طلبات التوثيق', driver.name],
+  });
+});
+
+test('admin user detail states', async ({ server, openApp }) => {
+  const customer = await createCustomer(server);
+  await captureLoadingAndError(await openApp({ user: await createAdmin(server) }), {
+    screenName: 'user',
+    pathname: `/admin/users/${customer.id}`,
+    rowTexts: ['المستخدمون', customer.name],
+  });
+});
+
+test('admin trip detail states', async ({ server, openApp }) => {
+  const { trip } = await createTrip(server, 'started');
+  await captureLoadingAndError(await openApp({ user: await createAdmin(server) }), {
+    screenName: 'trip',
+    pathname: `/admin/trips/${trip.id}`,
+    rowTexts: ['المشاوير الجارية', trip.referenceNumber],
+  });
+});
 
 test('admin home', async ({ server, openApp }) => {
   await createTrip(server, 'started');

@@ -1,5 +1,9 @@
 import { createTrip } from '../../server/test/support/tripFixtures.js';
-import { createAdmin, createCustomer } from '../../server/test/support/userFixtures.js';
+import {
+  createAdmin,
+  createCustomer,
+  createDriver,
+} from '../../server/test/support/userFixtures.js';
 import { failRequests, getButton, getVisibleText, stallRequests } from '../support/actions.js';
 import { getRow, getSheetButton, openAdminScreen } from '../support/adminActions.js';
 import {
@@ -44,6 +48,15 @@ test('admin driver review without images', async ({ server, openApp }) => {
   await getRow(page, driver.name).click();
   await expect(getButton(page, 'أعد المحاولة')).toBeVisible();
   await captureScreen(page, 'admin-review-images-missing');
+});
+
+test('admin document viewer without a stored image', async ({ server, openApp }) => {
+  const driver = await createDriver(server, { verification: 'pending' });
+  const page = await openAdminScreen({ server, openApp }, 'طلبات التوثيق');
+  await getRow(page, driver.name).click();
+  await getButton(page, 'فتح صورة البطاقة').click();
+  await expect(getVisibleText(page, 'هذه البيانات غير موجودة')).toBeVisible();
+  await captureScreen(page, 'admin-viewer-error');
 });
 
 test('admin user search and detail', async ({ server, openApp }) => {

@@ -10,10 +10,6 @@ export function getSheetButton(page, name) {
   return getButton(page.getByRole('dialog'), name);
 }
 
-export function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
 /** Opens the app as a new administrator, on the home menu's item `title`. */
 export async function openAdminScreen({ server, openApp }, title) {
   const page = await openApp({ user: await createAdmin(server) });

@@ -21,6 +21,12 @@ function getRequestBodies(operation) {
   return fakeApi.getRequests(operation).map((request) => request.body);
 }
 
+it('offers sign-out behind the account button', async () => {
+  await openAdminScreen('حسابي');
+
+  expect(screen.getByText('تسجيل الخروج')).toBeOnTheScreen();
+});
+
 describe('driver review', () => {
   const driver = buildDriver({ verification: 'pending' });
   const driverPath = `/admin/drivers/${driver.id}`;

@@ -12,8 +12,6 @@ export const SET_AVAILABILITY = 'PUT /drivers/me/availability';
 
 export const getLocationState = () => testDevice.location.state.getState();
 export const getNotificationState = () => testDevice.notifications.state.getState();
-export const getRequestBodies = (operation) =>
-  fakeApi.getRequests(operation).map(({ body }) => body);
 
 export function buildAvailableDriver() {
   return buildDriver({ available: true, lastSeenAt: getTimeFromNow(0) });
@@ -45,28 +43,6 @@ export async function deliverPosition({ afterMs = 0, position = buildPosition() 
   jest.setSystemTime(Date.now() + afterMs);
   testDevice.location.state.setState({ position });
   await flushPromises();
-}
-
-/** @param {'active' | 'background'} appState */
-export async function setAppState(appState) {
-  AppState.currentState = appState;
-  for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
-    if (eventName === 'change') listener(appState);
-  }
-  await flushPromises();
-}
-
-/** Holds the replies to `operation`. The returned function sends its argument as the reply. */
-export function holdResponse(operation) {
-  let sendResponse;
-  const response = new Promise((resolve) => {
-    sendResponse = resolve;
-  });
-  fakeApi.setResponse(operation, () => response);
-  return (body) => {
-    sendResponse(body);
-    return flushPromises();
-  };
 }
 
 export async function signInAsAvailableDriver() {

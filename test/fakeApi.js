@@ -35,6 +35,10 @@ export const fakeApi = {
   },
 };
 
+export function getRequestBodies(operation) {
+  return fakeApi.getRequests(operation).map(({ body }) => body);
+}
+
 httpClient.defaults.adapter = async (config) => {
   const operation = `${config.method.toUpperCase()} ${config.url}`;
   const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { App } from '../src/App';
 import { fakeSocket } from './fakeSocket';
 import { testDevice } from './testDevice';
@@ -16,12 +17,23 @@ export async function pressButton(name, role = 'button') {
   await act(flushPromises);
 }
 
-export async function emitServerEvent(eventName, payload) {
-  await act(async () => {
-    fakeSocket.emit(eventName, payload);
-    await flushPromises();
-  });
+/** Runs `change` and renders its results, replies of the fake API included. */
+export async function applyChange(change) {
+  await act(async () => change());
+  await act(flushPromises);
 }
+
+export const advanceTime = (durationMs) =>
+  applyChange(() => jest.advanceTimersByTimeAsync(durationMs));
+
+export const setIsOnline = (isOnline) =>
+  applyChange(() => testDevice.network.state.setState({ isOnline }));
+
+export const pressAndroidBack = () =>
+  applyChange(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+export const emitServerEvent = (eventName, payload) =>
+  applyChange(() => fakeSocket.emit(eventName, payload));
 
 /** Presses the item without opening the drawer, whose animation does not run under Jest. */
 export async function openMenuItem(name) {

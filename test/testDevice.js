@@ -25,6 +25,8 @@ export const testDevice = {
   storage: createMemoryStorage(),
 };
 
+export const getOpenedUrls = () => testDevice.links.state.getState().openedUrls;
+
 export function resetTestDevice() {
   for (const { state } of Object.values(testDevice)) state?.setState(state.getInitialState(), true);
 }

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { notifyManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 import { queryClient } from '../src/services/queryClient';
 import { startServices } from '../src/services/startupService';
 import { useConfigStore } from '../src/store/configStore';
@@ -56,4 +57,26 @@ export function signInAs(user) {
 /** Resolves once every pending promise callback has run, replies of the fake API included. */
 export function flushPromises() {
   return setImmediate();
+}
+
+/** @param {'active' | 'background'} appState */
+export async function setAppState(appState) {
+  AppState.currentState = appState;
+  for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+    if (eventName === 'change') listener(appState);
+  }
+  await flushPromises();
+}
+
+/** Defers the replies to `operation`. The returned function sends its argument as the reply. */
+export function holdResponse(operation) {
+  let sendResponse;
+  const response = new Promise((resolve) => {
+    sendResponse = resolve;
+  });
+  fakeApi.setResponse(operation, () => response);
+  return (body) => {
+    sendResponse(body);
+    return flushPromises();
+  };
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildOverview, buildSettings } from '../../test/adminFixtures';
-import { fakeApi } from '../../test/fakeApi';
+import { fakeApi, getRequestBodies } from '../../test/fakeApi';
 import { buildAdmin, buildConfig, buildDriver } from '../../test/fixtures';
 import { emitServerEvent, pressButton, renderApp } from '../../test/renderApp';
 import { EMPTY_LIST, setUpServices } from '../../test/testServices';
@@ -15,10 +15,6 @@ async function openAdminScreen(title) {
 
 function typeInField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-function getRequestBodies(operation) {
-  return fakeApi.getRequests(operation).map((request) => request.body);
 }
 
 it('offers sign-out behind the account button', async () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
+import { createErrorResponse, fakeApi, getRequestBodies } from '../../../test/fakeApi';
 import { buildConfig, buildCustomer } from '../../../test/fixtures';
 import { pressButton, renderApp } from '../../../test/renderApp';
 import { flushPromises, setUpServices } from '../../../test/testServices';
@@ -15,7 +15,7 @@ const AGREE_LABEL = 'أوافق على سياسة الخصوصية';
 const RESEND_LABEL = 'ابعت كود جديد';
 const NEW_SESSION = { token: 'token', user: buildCustomer({ name: null }) };
 
-const getLoginBodies = () => fakeApi.getRequests('POST /auth/login').map(({ body }) => body);
+const getLoginBodies = () => getRequestBodies('POST /auth/login');
 
 async function submitPhone(text = PHONE) {
   fireEvent.changeText(screen.getByLabelText('رقم الموبايل'), text);

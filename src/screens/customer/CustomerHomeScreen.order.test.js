@@ -1,24 +1,25 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
-  advanceTime,
-  applyChange,
-  buildRoute,
   DROPOFF_POINT,
   fireMapEvent,
   getMap,
   OTHER_POINT,
   PICKUP_POINT,
-  PIN_ADDRESS,
-  pressAndroidBack,
   renderHome,
-  setIsOnline,
   setUpOrdering,
 } from '../../../test/customerOrdering';
-import { holdResponse } from '../../../test/driverShift';
-import { fakeApi } from '../../../test/fakeApi';
+import { fakeApi, getRequestBodies } from '../../../test/fakeApi';
+import { buildRoute, PIN_ADDRESS } from '../../../test/fakeMapApi';
 import { buildAcceptedTrip, buildTrip } from '../../../test/fixtures';
-import { pressButton } from '../../../test/renderApp';
+import {
+  advanceTime,
+  applyChange,
+  pressAndroidBack,
+  pressButton,
+  setIsOnline,
+} from '../../../test/renderApp';
 import { testDevice } from '../../../test/testDevice';
+import { holdResponse } from '../../../test/testServices';
 import { refreshAutomaticPickup } from '../../services/pickupLocationService';
 import { getOrderDraft } from '../../store/orderDraftStore';
 
@@ -26,7 +27,7 @@ const ORDER_NOW = 'اطلب الآن';
 
 const getOrderButton = () => screen.getByRole('button', { name: ORDER_NOW });
 const getLoadNoteField = () => screen.getByLabelText('وصف الحمولة (اختياري)');
-const getSentOrders = () => fakeApi.getRequests('POST /trips').map(({ body }) => body);
+const getSentOrders = () => getRequestBodies('POST /trips');
 
 setUpOrdering();
 

@@ -1,21 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import {
-  advanceTime,
-  applyChange,
   DROPOFF_POINT,
   fireMapEvent,
   getMap,
   OTHER_POINT,
   PICKUP_POINT,
-  PIN_ADDRESS,
   renderHome,
   setUpOrdering,
 } from '../../../test/customerOrdering';
-import { setAppState } from '../../../test/driverShift';
 import { fakeApi } from '../../../test/fakeApi';
+import { PIN_ADDRESS } from '../../../test/fakeMapApi';
 import { buildTrip } from '../../../test/fixtures';
-import { pressButton } from '../../../test/renderApp';
+import { advanceTime, applyChange, pressButton } from '../../../test/renderApp';
 import { testDevice } from '../../../test/testDevice';
+import { setAppState } from '../../../test/testServices';
 import { LOCATION_TIMEOUT_MS } from '../../hooks/useAutomaticPickup';
 import {
   DRAFT_MAX_AGE_MS,

@@ -1,20 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import {
-  advanceTime,
-  getMap,
-  pressAndroidBack,
-  renderActiveTrip,
-  setIsOnline,
-  setUpOrdering,
-} from '../../../test/customerOrdering';
+import { getMap, renderActiveTrip, setUpOrdering } from '../../../test/customerOrdering';
 import { fakeApi } from '../../../test/fakeApi';
 import { buildAcceptedTrip, DROPOFF, getTimeFromNow, PICKUP } from '../../../test/fixtures';
-import { emitServerEvent, pressButton } from '../../../test/renderApp';
-import { testDevice } from '../../../test/testDevice';
+import {
+  advanceTime,
+  emitServerEvent,
+  pressAndroidBack,
+  pressButton,
+  setIsOnline,
+} from '../../../test/renderApp';
+import { getOpenedUrls } from '../../../test/testDevice';
 
 const MIDPOINT = { lat: (PICKUP.lat + DROPOFF.lat) / 2, lng: (PICKUP.lng + DROPOFF.lng) / 2 };
-
-const getOpenedUrls = () => testDevice.links.state.getState().openedUrls;
 
 function emitDriverLocation(overrides) {
   return emitServerEvent('driver:location', {

@@ -1,27 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  advanceTime,
-  applyChange,
-  renderHome,
-  setUpOrdering,
-} from '../../../test/customerOrdering';
-import { holdResponse } from '../../../test/driverShift';
+import { renderHome, setUpOrdering } from '../../../test/customerOrdering';
 import { fakeApi } from '../../../test/fakeApi';
-import { pressButton } from '../../../test/renderApp';
-import { EMPTY_LIST } from '../../../test/testServices';
+import { setMapResponses, STATION } from '../../../test/fakeMapApi';
+import { advanceTime, applyChange, pressButton } from '../../../test/renderApp';
+import { EMPTY_LIST, holdResponse } from '../../../test/testServices';
 import { colors } from '../../constants/tokens';
 import { getOrderDraft } from '../../store/orderDraftStore';
 
 const TYPING_PAUSE_MS = 300;
-const STATION = {
-  name: 'ميدان محطة مصر',
-  address: 'محرم بك',
-  category: 'station',
-  lat: 31.193,
-  lng: 29.906,
-  distanceMeters: 4400,
-  matchRanges: [{ start: 6, end: 10 }],
-};
 
 function typeText(text) {
   fireEvent.changeText(screen.getByPlaceholderText('على فين؟'), text);
@@ -35,7 +21,6 @@ function searchFor(text) {
 setUpOrdering();
 
 beforeEach(async () => {
-  fakeApi.setResponse('GET /places', { items: [STATION], nextCursor: null });
   await renderHome();
   await pressButton('على فين؟');
 });
@@ -58,7 +43,7 @@ it('highlights the matched word within the whole name', async () => {
 it('drops a late reply to an earlier search', async () => {
   const sendLateReply = holdResponse('GET /places');
   await searchFor('سوق');
-  fakeApi.setResponse('GET /places', { items: [STATION], nextCursor: null });
+  setMapResponses();
   await searchFor('محطه');
 
   await applyChange(() => sendLateReply(EMPTY_LIST));

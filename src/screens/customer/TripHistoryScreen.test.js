@@ -9,7 +9,7 @@ import {
   PICKUP,
 } from '../../../test/fixtures';
 import { openMenuItem, pressButton, renderApp } from '../../../test/renderApp';
-import { testDevice } from '../../../test/testDevice';
+import { getOpenedUrls } from '../../../test/testDevice';
 import { EMPTY_LIST, flushPromises, setUpServices } from '../../../test/testServices';
 
 const TRIP = buildAcceptedTrip({ status: 'completed', completedAt: getTimeFromNow(0) });
@@ -105,7 +105,7 @@ describe('trip detail', () => {
 
     await pressButton('فيه مشكلة في المشوار؟');
 
-    expect(testDevice.links.state.getState().openedUrls).toEqual([
+    expect(getOpenedUrls()).toEqual([
       expect.stringMatching(/^https:\/\/wa\.me\/201000000100\?text=.*100001$/),
     ]);
   });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import {
-  advanceTime,
-  pressAndroidBack,
-  renderActiveTrip,
-  setUpOrdering,
-} from '../../../test/customerOrdering';
+import { renderActiveTrip, setUpOrdering } from '../../../test/customerOrdering';
 import { fakeApi } from '../../../test/fakeApi';
 import { buildAcceptedTrip, buildTrip, DROPOFF } from '../../../test/fixtures';
-import { emitServerEvent, pressButton } from '../../../test/renderApp';
-import { testDevice } from '../../../test/testDevice';
+import {
+  advanceTime,
+  emitServerEvent,
+  pressAndroidBack,
+  pressButton,
+} from '../../../test/renderApp';
+import { getOpenedUrls } from '../../../test/testDevice';
 
 const CANCEL_TRIP = 'POST /trips/trip-1/cancel';
 
@@ -50,7 +50,7 @@ describe('while searching', () => {
 
     await pressButton('اتصل بـكابتن 1');
 
-    expect(testDevice.links.state.getState().openedUrls).toEqual(['tel:+201100000011']);
+    expect(getOpenedUrls()).toEqual(['tel:+201100000011']);
   });
 
   it('counts down without requests', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fakeApi } from '../../../test/fakeApi';
 import { buildDriver } from '../../../test/fixtures';
 import { emitServerEvent, openMenuItem, pressButton, renderApp } from '../../../test/renderApp';
-import { testDevice } from '../../../test/testDevice';
+import { getOpenedUrls, testDevice } from '../../../test/testDevice';
 import { setUpServices } from '../../../test/testServices';
 
 const UPLOAD_OPERATION = 'POST /drivers/me/documents';
@@ -120,7 +120,7 @@ describe('camera', () => {
 
     await pressButton('افتح إعدادات الموبايل');
 
-    expect(testDevice.links.state.getState().openedUrls).toEqual(['app-settings:']);
+    expect(getOpenedUrls()).toEqual(['app-settings:']);
   });
 
   it('starts again after a start error', async () => {

@@ -4,15 +4,14 @@ import {
   buildPosition,
   buildTripOffer,
   deliverPosition,
-  getRequestBodies,
   REPORT_LOCATION,
   SET_AVAILABILITY,
   setUpDriverShift,
 } from '../../../test/driverShift';
-import { fakeApi } from '../../../test/fakeApi';
+import { fakeApi, getRequestBodies } from '../../../test/fakeApi';
 import { buildAcceptedTrip, buildDriver, DROPOFF, PICKUP } from '../../../test/fixtures';
-import { emitServerEvent, pressButton, renderApp } from '../../../test/renderApp';
-import { testDevice } from '../../../test/testDevice';
+import { advanceTime, emitServerEvent, pressButton, renderApp } from '../../../test/renderApp';
+import { getOpenedUrls, testDevice } from '../../../test/testDevice';
 import { Text } from '../../components/ui/Text';
 
 jest.mock('../../components/ui/Text', () => {
@@ -21,8 +20,6 @@ jest.mock('../../components/ui/Text', () => {
 });
 
 const getSwitch = () => screen.getByRole('switch', { name: 'متاح' });
-const getOpenedUrls = () => testDevice.links.state.getState().openedUrls;
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Returns the strings that were rendered while `action` ran. */
 async function listRenderedTexts(action) {

@@ -3,25 +3,22 @@ import {
   buildTripOffer,
   deliverPosition,
   getLocationState,
-  getRequestBodies,
-  holdResponse,
   REPORT_LOCATION,
   SET_AVAILABILITY,
-  setAppState,
   setUpDriverShift,
 } from '../../../test/driverShift';
-import { fakeApi } from '../../../test/fakeApi';
+import { fakeApi, getRequestBodies } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { buildDriver } from '../../../test/fixtures';
-import { testDevice } from '../../../test/testDevice';
-import { flushPromises, signInAs } from '../../../test/testServices';
+import { getOpenedUrls, testDevice } from '../../../test/testDevice';
+import { flushPromises, holdResponse, setAppState, signInAs } from '../../../test/testServices';
 import { resolveConfirmation, useConfirmationStore } from '../../store/confirmationStore';
 import { getDutyStatus } from '../../store/dutyStore';
 import { endSession } from '../../store/sessionStore';
 import { useToastStore } from '../../store/toastStore';
 import { startAvailability, stopAvailability } from './availabilityService';
 
-const { location, notifications, links } = testDevice;
+const { location, notifications } = testDevice;
 const MOCKED_POSITION = { ...buildPosition(), isMocked: true };
 
 setUpDriverShift();
@@ -78,7 +75,7 @@ describe('permissions', () => {
 
     await startAndAnswer(true);
 
-    expect(links.state.getState().openedUrls).toEqual(['app-settings:']);
+    expect(getOpenedUrls()).toEqual(['app-settings:']);
   });
 
   it.each([
@@ -90,7 +87,7 @@ describe('permissions', () => {
     location.state.setState(state);
 
     expect(await startAndAnswer(true)).toEqual([title]);
-    expect(links.state.getState().openedUrls).toEqual(urls);
+    expect(getOpenedUrls()).toEqual(urls);
     expect(getRequestBodies(SET_AVAILABILITY)).toEqual([]);
   });
 

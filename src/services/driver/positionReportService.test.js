@@ -4,19 +4,16 @@ import {
   deliverPosition,
   getLocationState,
   getNotificationState,
-  getRequestBodies,
-  holdResponse,
   REPORT_LOCATION,
   SET_AVAILABILITY,
-  setAppState,
   setUpDriverShift,
   signInAsAvailableDriver,
 } from '../../../test/driverShift';
-import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
+import { createErrorResponse, fakeApi, getRequestBodies } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { buildAcceptedTrip, buildDriver, getTimeFromNow } from '../../../test/fixtures';
 import { testDevice } from '../../../test/testDevice';
-import { flushPromises } from '../../../test/testServices';
+import { flushPromises, holdResponse, setAppState } from '../../../test/testServices';
 import { resolveConfirmation } from '../../store/confirmationStore';
 import { getDutyStatus } from '../../store/dutyStore';
 import { startAvailability, stopAvailability } from './availabilityService';

@@ -3,9 +3,7 @@ import {
   deliverPosition,
   getLocationState,
   getNotificationState,
-  holdResponse,
   REPORT_LOCATION,
-  setAppState,
   setUpDriverShift,
   signInAsAvailableDriver,
 } from '../../../test/driverShift';
@@ -13,7 +11,7 @@ import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { buildAcceptedTrip, buildCustomer, buildDriver } from '../../../test/fixtures';
 import { testDevice } from '../../../test/testDevice';
-import { EMPTY_LIST, flushPromises } from '../../../test/testServices';
+import { EMPTY_LIST, flushPromises, holdResponse, setAppState } from '../../../test/testServices';
 import { getCurrentTrip } from '../../store/currentTripStore';
 import { endSession, setCurrentUser } from '../../store/sessionStore';
 import { getTripOffers } from '../../store/tripOfferStore';

@@ -12,3 +12,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// @react-navigation/stack reads the deprecated InteractionManager on import, in every test file.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!/^InteractionManager has been deprecated/.test(message)) logWarning(message, ...details);
+};

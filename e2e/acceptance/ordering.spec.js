@@ -105,7 +105,7 @@ test('the pin picker sets the drop-off to the point under its pin', async ({ ser
   await getButton(page, 'حدد المكان على الخريطة').click();
   await expect(page.getByTestId('center-pin')).toBeVisible();
 
-  await dragBy(page.getByTestId('center-pin'), { x: 150, y: 0 });
+  await dragBy(page.getByTestId('map').last(), { x: 150, y: 0 });
   await waitForMap(page);
   await getButton(page, 'تأكيد مكان الوصول').click();
   const trip = await submitOrder(page);

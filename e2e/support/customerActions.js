@@ -89,6 +89,8 @@ export function waitForMap(page) {
 /** Drags from the middle of `locator` by `offset` pixels. */
 export async function dragBy(locator, offset) {
   const { mouse } = locator.page();
+  // `hover` waits until the element is at rest and no closing screen covers it.
+  await locator.hover();
   await waitForMap(locator.page());
   const { x, y, width, height } = await locator.boundingBox();
   const start = { x: x + width / 2, y: y + height / 2 };

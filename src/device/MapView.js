@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import NativeMapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import {
@@ -127,12 +127,15 @@ export function MapView({
 }) {
   const nativeMapRef = useRef(null);
   const sizeRef = useRef({ width: 0, height: 0 });
-  const [isReady, setIsReady] = useState(false);
 
   function moveCamera(center, zoom) {
-    nativeMapRef.current.animateCamera(createCamera(center, zoom), {
-      duration: CAMERA_DURATION_MS,
-    });
+    // Android runs a frame's commands before its prop updates, and a `mapPadding` update cancels
+    // the camera's animation. The command therefore waits for the next frame.
+    requestAnimationFrame(() =>
+      nativeMapRef.current?.animateCamera(createCamera(center, zoom), {
+        duration: CAMERA_DURATION_MS,
+      }),
+    );
   }
 
   useImperativeHandle(ref, () => ({
@@ -146,11 +149,6 @@ export function MapView({
 
   function handleLayout({ nativeEvent }) {
     sizeRef.current = nativeEvent.layout;
-  }
-
-  function handleMapReady() {
-    setIsReady(true);
-    onReady?.();
   }
 
   function handlePress({ nativeEvent }) {
@@ -173,8 +171,7 @@ export function MapView({
       customMapStyle={MAP_STYLE}
       userInterfaceStyle="light"
       initialCamera={createCamera(initialCenter, STREET_ZOOM)}
-      // Android dereferences a null GoogleMap when `mapPadding` changes before `onMapReady`.
-      mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
+      mapPadding={{ ...padding, left: 0, right: 0 }}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
@@ -184,20 +181,16 @@ export function MapView({
       showsBuildings={false}
       showsIndoors={false}
       onLayout={handleLayout}
-      onMapReady={handleMapReady}
+      onMapReady={onReady}
       onPress={handlePress}
       onPoiClick={handlePress}
       onRegionChangeStart={handleRegionChangeStart}
       onRegionChangeComplete={(region) => onCenterChange?.(convertToPoint(region))}
     >
-      {isReady && (
-        <>
-          {route && <RouteLine {...route} />}
-          {driver && <DriverMarker driver={driver} hasHalo={hasDriverHalo} />}
-          {pickup && <PinMarker kind="pickup" point={pickup} onMove={onPinMove} />}
-          {dropoff && <PinMarker kind="dropoff" point={dropoff} onMove={onPinMove} />}
-        </>
-      )}
+      {route && <RouteLine {...route} />}
+      {driver && <DriverMarker driver={driver} hasHalo={hasDriverHalo} />}
+      {pickup && <PinMarker kind="pickup" point={pickup} onMove={onPinMove} />}
+      {dropoff && <PinMarker kind="dropoff" point={dropoff} onMove={onPinMove} />}
     </NativeMapView>
   );
 }

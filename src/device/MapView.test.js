@@ -30,27 +30,18 @@ function renderReadyMap(props) {
 
 afterEach(() => jest.restoreAllMocks());
 
-describe('readiness', () => {
-  it('sets mapPadding only after the native map is ready', () => {
-    renderMap();
-    expect(screen.getByTestId('map').props.mapPadding).toBeUndefined();
+it('passes its padding to the native map', () => {
+  renderMap();
 
-    fireNativeEvent('map', 'mapReady');
+  expect(screen.getByTestId('map')).toHaveProp('mapPadding', { ...PADDING, left: 0, right: 0 });
+});
 
-    expect(screen.getByTestId('map')).toHaveProp('mapPadding', {
-      ...PADDING,
-      left: 0,
-      right: 0,
-    });
-  });
+it('calls onReady', () => {
+  const onReady = jest.fn();
 
-  it('calls onReady', () => {
-    const onReady = jest.fn();
+  renderReadyMap({ onReady });
 
-    renderReadyMap({ onReady });
-
-    expect(onReady).toHaveBeenCalledTimes(1);
-  });
+  expect(onReady).toHaveBeenCalledTimes(1);
 });
 
 describe('onPress', () => {
@@ -109,8 +100,29 @@ describe('the camera', () => {
     renderReadyMap();
 
     mapRef.current.centerOn(POINT);
+    jest.runOnlyPendingTimers();
 
     expect(animateCamera.mock.lastCall[0]).toMatchObject({ center: COORDINATE, zoom: STREET_ZOOM });
+  });
+
+  it('does not move in the frame in which a padding update would cancel it', () => {
+    const animateCamera = jest.spyOn(NativeMapView.prototype, 'animateCamera');
+    renderReadyMap();
+
+    mapRef.current.centerOn(POINT);
+
+    expect(animateCamera).not.toHaveBeenCalled();
+  });
+
+  it('drops a pending move when the map unmounts', () => {
+    const animateCamera = jest.spyOn(NativeMapView.prototype, 'animateCamera');
+    renderReadyMap();
+    mapRef.current.centerOn(POINT);
+
+    screen.unmount();
+    jest.runOnlyPendingTimers();
+
+    expect(animateCamera).not.toHaveBeenCalled();
   });
 
   it('fits points into its measured size', () => {
@@ -121,6 +133,7 @@ describe('the camera', () => {
     fireNativeEvent('map', 'layout', { layout: size });
 
     mapRef.current.fitPoints(points);
+    jest.runOnlyPendingTimers();
 
     const { center, zoom } = calculateFitCamera(points, { ...size, padding: PADDING });
     expect(animateCamera.mock.lastCall[0]).toMatchObject({

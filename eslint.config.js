@@ -20,10 +20,12 @@ const layerZones = APP_LAYERS.slice(1).map((layer, index) => ({
   from: getSourcePaths(APP_LAYERS.slice(0, index + 1).flat()),
 }));
 
-// These classes are mirrored, dropped or drawn differently on the phone.
-const UNPORTABLE_CLASS_PATTERN = String.raw`/(^|\s)(-?(pl|pr|ml|mr|left|right|space-x)-|(border|rounded)-[tb]?[lr](-|\s|$)|text-(start|end)|shadow|rtl:|ltr:)/`;
+// These classes are mirrored, dropped or drawn differently on the phone. Android swaps the
+// start-end and end-start corners of `rounded-s` and `rounded-e`.
+const UNPORTABLE_CLASS_PATTERN = String.raw`/(^|\s)(-?(pl|pr|ml|mr|left|right|space-x)-|(border|rounded)-[tb]?[lr](-|\s|$)|rounded-[se]{1,2}-|text-(start|end)|shadow|rtl:|ltr:)/`;
 const CLASS_NAME_ATTRIBUTE = 'JSXAttribute[name.name=/[cC]lassName$/]';
-const UNPORTABLE_CLASS_MESSAGE = 'Use ps, pe, ms, me, start, end and gap, or a shadow token.';
+const UNPORTABLE_CLASS_MESSAGE =
+  'Use ps, pe, ms, me, start, end and gap, a shadow token, or a style such as borderTopEndRadius.';
 
 module.exports = defineConfig([
   globalIgnores([

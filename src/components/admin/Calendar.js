@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { colors } from '../../constants/tokens';
+import { colors, radii } from '../../constants/tokens';
 import { getToday } from '../../services/adminTimeService';
 import { addToIsoDate, getMonthWeeks, WEEKDAY_INDEXES } from '../../utils/calendar';
 import { formatWeekdayAndDate } from '../../utils/dates';
@@ -12,9 +12,9 @@ import { IconButton } from '../ui/IconButton';
 import { SecondaryText, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const ROW_END_CLASSES = {
-  [WEEKDAY_INDEXES[0]]: 'rounded-s-full',
-  [WEEKDAY_INDEXES.at(-1)]: 'rounded-e-full',
+const ROW_END_STYLES = {
+  [WEEKDAY_INDEXES[0]]: { borderTopStartRadius: radii.full, borderBottomStartRadius: radii.full },
+  [WEEKDAY_INDEXES.at(-1)]: { borderTopEndRadius: radii.full, borderBottomEndRadius: radii.full },
 };
 
 function getDayColor({ isEndpoint, isDisabled }) {
@@ -26,9 +26,9 @@ function getDayColor({ isEndpoint, isDisabled }) {
 function PeriodBand({ date, period: { validFrom, validTo } }) {
   const joinsPreviousDay = date > validFrom && date <= validTo;
   const joinsNextDay = date >= validFrom && date < validTo;
-  const rowEndClassName = ROW_END_CLASSES[dayjs(date).day()] ?? '';
+  const rowEndStyle = ROW_END_STYLES[dayjs(date).day()];
   return (
-    <View className={`absolute h-10 w-full flex-row overflow-hidden ${rowEndClassName}`}>
+    <View className="absolute h-10 w-full flex-row overflow-hidden" style={rowEndStyle}>
       <View className={`flex-1 ${joinsPreviousDay ? 'bg-primary-tint' : 'bg-white'}`} />
       <View className={`flex-1 ${joinsNextDay ? 'bg-primary-tint' : 'bg-white'}`} />
     </View>

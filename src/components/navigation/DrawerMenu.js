@@ -7,7 +7,7 @@ import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '../../constants/tokens';
+import { colors, radii } from '../../constants/tokens';
 import { useCurrentUser } from '../../store/sessionStore';
 import { convertToLocalPhone } from '../../utils/phone';
 import { Avatar } from '../ui/Avatar';
@@ -16,6 +16,8 @@ import { ScreenContent } from '../ui/ScreenContent';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { BecomeDriverCard } from './BecomeDriverCard';
+
+const END_CORNERS = { borderTopEndRadius: radii.sheet, borderBottomEndRadius: radii.sheet };
 
 const ACCOUNT_ITEMS = [
   { labelKey: 'account:menu.support', icon: Headset, routeName: 'Support' },
@@ -65,8 +67,8 @@ export function DrawerMenu({ navigation }) {
 
   return (
     <View
-      className="flex-1 overflow-hidden rounded-e-sheet bg-white"
-      style={{ paddingBottom: insets.bottom }}
+      className="flex-1 overflow-hidden bg-white"
+      style={[END_CORNERS, { paddingBottom: insets.bottom }]}
     >
       <Gradient style={{ paddingTop: insets.top }}>
         <View className="flex-row items-center gap-3 px-5 py-8">

@@ -1,7 +1,7 @@
 import '../global.css';
 import { PortalProvider } from '@gorhom/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmationHost } from './components/ui/ConfirmationHost';
@@ -17,20 +17,19 @@ export function App({ device }) {
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <QueryClientProvider client={queryClient}>
-          {/* An edge-to-edge window does not shrink for the keyboard, so this shrinks the whole app. */}
-          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-            <View className="flex-1">
-              <PortalProvider>
-                <RootNavigator />
-                <ConfirmationHost />
-              </PortalProvider>
-              <ToastHost />
-            </View>
-          </KeyboardAvoidingView>
-        </QueryClientProvider>
-      </SafeAreaProvider>
+      {/* An edge-to-edge window does not shrink for the keyboard, so this shrinks the whole app. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {/* It measures its own frame, so the bottom inset is 0 while the keyboard is open. */}
+        <SafeAreaProvider>
+          <QueryClientProvider client={queryClient}>
+            <PortalProvider>
+              <RootNavigator />
+              <ConfirmationHost />
+            </PortalProvider>
+            <ToastHost />
+          </QueryClientProvider>
+        </SafeAreaProvider>
+      </KeyboardAvoidingView>
     </GestureHandlerRootView>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FadeIn } from '../ui/FadeIn';
+import { FormScrollView } from '../ui/FormScrollView';
 import { Gradient } from '../ui/Gradient';
 import { Screen } from '../ui/Screen';
 import { BrandHeader } from './BrandHeader';
@@ -35,14 +36,14 @@ export function BrandScreen({ tagline, footer, links, children }) {
           )}
           <FadeIn style={{ flexShrink: 1 }}>
             <View className="shrink overflow-hidden rounded-sheet bg-white">
-              <ScrollView
+              <FormScrollView
                 contentContainerClassName="gap-3 px-5 pb-2 pt-5"
-                keyboardShouldPersistTaps="handled"
+
                 alwaysBounceVertical={false}
                 persistentScrollbar
               >
                 {children}
-              </ScrollView>
+              </FormScrollView>
               <View className="px-5 pb-5 pt-1">{footer}</View>
             </View>
           </FadeIn>

@@ -1,12 +1,11 @@
-import { ScrollView } from 'react-native';
+import { FormScrollView } from './FormScrollView';
 
 /** The scrolling body of a Screen: padded, with its children 12 apart. */
 export function ScreenContent({ className = 'gap-3 p-4', ...scrollViewProps }) {
   return (
-    <ScrollView
+    <FormScrollView
       className="flex-1"
       contentContainerClassName={`grow ${className}`}
-      keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
     />
   );

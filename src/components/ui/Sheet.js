@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, shadows } from '../../constants/tokens';
+import { FormScrollView } from './FormScrollView';
 
 const HANDLE_HEIGHT = 24;
 const ANIMATION_CONFIG = { duration: motion.enterDurationMs };
@@ -56,13 +57,13 @@ export function Sheet({ topClearance, footer, onHeightChange, children, ...botto
           style={{ maxHeight, paddingBottom: insets.bottom }}
           onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height + HANDLE_HEIGHT)}
         >
-          <ScrollView
+          <FormScrollView
             contentContainerClassName="gap-3 px-5 pb-3 pt-1"
-            keyboardShouldPersistTaps="handled"
+
             persistentScrollbar
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer && <View className="gap-2 px-5 pb-4 pt-1">{footer}</View>}
         </BottomSheetView>
       </BottomSheet>

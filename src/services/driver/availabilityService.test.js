@@ -17,6 +17,7 @@ import { getDutyStatus } from '../../store/dutyStore';
 import { endSession } from '../../store/sessionStore';
 import { useToastStore } from '../../store/toastStore';
 import { startAvailability, stopAvailability } from './availabilityService';
+import { fixDeviceProblem } from './deviceProblemService';
 
 const { location, notifications } = testDevice;
 const MOCKED_POSITION = { ...buildPosition(), isMocked: true };
@@ -134,6 +135,19 @@ describe('a cold GPS', () => {
 });
 
 describe('failures', () => {
+  it('still ends availability on leaving the app after a settings page failed to open', async () => {
+    location.state.setState({ backgroundPermission: 'blocked' });
+    await startAndAnswer(true);
+    jest.spyOn(links, 'openAppSettings').mockRejectedValueOnce(new Error('Activity not found'));
+    const fixResult = fixDeviceProblem('backgroundBlocked');
+    resolveConfirmation(true);
+    await expect(fixResult).rejects.toThrow('Activity not found');
+
+    await setAppState('background');
+
+    expect(getDutyStatus()).toBe('off');
+  });
+
   it('ends availability when tracking cannot start', async () => {
     jest.spyOn(location, 'startTracking').mockRejectedValueOnce(new Error('Service refused'));
     location.state.setState({ position: null });

@@ -53,9 +53,14 @@ async function showSystemPrompt(requestPermission) {
 }
 
 /** `isSystemScreenOpen` stays set until the app returns to the foreground. */
-function openSystemSettings(openSettings) {
+async function openSystemSettings(openSettings) {
   useDeviceProblemStore.setState({ isSystemScreenOpen: true });
-  return openSettings();
+  try {
+    await openSettings();
+  } catch (error) {
+    useDeviceProblemStore.setState({ isSystemScreenOpen: false });
+    throw error;
+  }
 }
 
 async function requestNotificationPermission({ notifications }) {

@@ -31,6 +31,7 @@ export const fakeNotifications = {
       alertingTripIds: alertingTripIds.filter((alertingTripId) => alertingTripId !== tripId),
     }));
   },
+  getAlertingTripIds: async () => state.getState().alertingTripIds,
   showMessage: async (message) =>
     state.setState(({ messages }) => ({ messages: [...messages, message] })),
   cancelMessages: async () => state.setState({ messages: [] }),

@@ -7,7 +7,7 @@ import notifee, {
   EventType,
   IOSNotificationSetting,
 } from '@notifee/react-native';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { colors } from '../constants/tokens';
 import { i18n } from '../i18n';
 
@@ -15,6 +15,7 @@ import { i18n } from '../i18n';
 const ALERT_CHANNEL_ID = 'trip_offers_v1';
 const MESSAGE_CHANNEL_ID = 'driver_messages_v1';
 const ALERT_CATEGORY_ID = 'trip_offer';
+const ALERT_ID_PREFIX = 'alert:';
 const MESSAGE_ID_PREFIX = 'message:';
 // Notifee requires an even count of positive durations.
 const VIBRATION_PATTERN_MS = [200, 800, 200, 800];
@@ -66,7 +67,7 @@ async function showAlert({ tripId, sentAt, title, body, timeoutMs }) {
     },
   ]);
   await notifee.displayNotification({
-    id: tripId,
+    id: ALERT_ID_PREFIX + tripId,
     title,
     body: formatBody(body),
     data: { tripId, sentAt },
@@ -75,7 +76,8 @@ async function showAlert({ tripId, sentAt, title, body, timeoutMs }) {
       ...soundOptions,
       category: AndroidCategory.CALL,
       visibility: AndroidVisibility.PUBLIC,
-      fullScreenAction: OPEN_APP_ACTION,
+      // Android pins the heads-up of a full-screen alert, where it would cover the app's own offer.
+      fullScreenAction: AppState.currentState === 'active' ? undefined : OPEN_APP_ACTION,
       lightUpScreen: true,
       loopSound: true,
       ongoing: true,
@@ -110,9 +112,20 @@ async function showMessage(message) {
   });
 }
 
+async function getDisplayedIds(idPrefix) {
+  const displayedNotifications = await notifee.getDisplayedNotifications();
+  return displayedNotifications.map(({ id }) => id).filter((id) => id?.startsWith(idPrefix));
+}
+
+/** Includes the alerts that an earlier launch of the app started. */
+async function getAlertingTripIds() {
+  const alertIds = await getDisplayedIds(ALERT_ID_PREFIX);
+  return alertIds.map((id) => id.slice(ALERT_ID_PREFIX.length));
+}
+
 async function cancelMessages() {
-  for (const { id } of await notifee.getDisplayedNotifications()) {
-    if (id?.startsWith(MESSAGE_ID_PREFIX)) await notifee.cancelDisplayedNotification(id);
+  for (const id of await getDisplayedIds(MESSAGE_ID_PREFIX)) {
+    await notifee.cancelDisplayedNotification(id);
   }
 }
 
@@ -142,7 +155,8 @@ async function isAlertMuted() {
 
 export const notifications = {
   showAlert,
-  cancelAlert: (tripId) => notifee.cancelDisplayedNotification(tripId),
+  cancelAlert: (tripId) => notifee.cancelDisplayedNotification(ALERT_ID_PREFIX + tripId),
+  getAlertingTripIds,
   showMessage,
   cancelMessages,
   setActionHandler,

@@ -2,6 +2,7 @@ import { fakeNotifeeNativeModule as nativeModule } from '../../test/fakeNotifeeN
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
 import validateIOSCategory from '@notifee/react-native/dist/validators/validateIOSCategory';
 import validateIOSNotification from '@notifee/react-native/dist/validators/validateIOSNotification';
+import { AppState } from 'react-native';
 import { fakeNotifications } from '../../dev/device/fakeNotifications';
 import { notifications } from './notifications';
 
@@ -9,6 +10,10 @@ const OFFER_KEY = { tripId: 'trip-1', sentAt: '2027-01-09T10:00:00.000Z' };
 const ALERT = { ...OFFER_KEY, title: 'طلب جديد', body: 'من سموحة', timeoutMs: 24_000 };
 
 const getLastArgument = (mockFunction) => mockFunction.mock.lastCall[0];
+
+beforeEach(() => {
+  AppState.currentState = 'background';
+});
 
 it('has a fake with the same interface', () => {
   expect(Object.keys(fakeNotifications)).toEqual(
@@ -36,6 +41,15 @@ it('shows a looping full-screen alert that the system ends at the deadline', asy
     fullScreenAction: { launchActivity: 'default' },
     actions: [{ pressAction: { id: 'accept' } }, { pressAction: { id: 'reject' } }],
   });
+});
+
+it('omits the full-screen action while the app is in the foreground', async () => {
+  AppState.currentState = 'active';
+
+  await notifications.showAlert(ALERT);
+
+  const { android } = getLastArgument(nativeModule.displayNotification);
+  expect(android).not.toHaveProperty('fullScreenAction');
 });
 
 it("passes Notifee's iOS validators with the bundled sound and both actions", async () => {
@@ -68,10 +82,20 @@ it('cancels the alert that it showed for a trip', async () => {
   expect(getLastArgument(nativeModule.cancelAllNotificationsWithIds)).toEqual([id]);
 });
 
+it('lists the trips of the displayed alerts, and no other notification', async () => {
+  await notifications.showAlert(ALERT);
+  const { id } = getLastArgument(nativeModule.displayNotification);
+  nativeModule.getDisplayedNotifications.mockResolvedValue([{ id }, { id: 'location-service' }]);
+
+  expect(await notifications.getAlertingTripIds()).toEqual([ALERT.tripId]);
+});
+
 it('cancels messages and leaves alerts alone', async () => {
+  await notifications.showAlert(ALERT);
+  const { id: alertId } = getLastArgument(nativeModule.displayNotification);
   await notifications.showMessage('مبقتش متاح');
   const { id } = getLastArgument(nativeModule.displayNotification);
-  nativeModule.getDisplayedNotifications.mockResolvedValue([{ id }, { id: ALERT.tripId }]);
+  nativeModule.getDisplayedNotifications.mockResolvedValue([{ id }, { id: alertId }]);
 
   await notifications.cancelMessages();
 

@@ -19,13 +19,13 @@ function DriverDrawer() {
   return <HomeDrawer homeScreen={DriverHomeScreen} />;
 }
 
-/** Not a route: an order must also cover an open sheet, and leave what is under it as it was. */
+/** Not a route: an order must also cover every sheet, and leave what is under it as it was. */
 function IncomingOrderOverlay() {
   const navigation = useNavigation();
   return (
     <Portal>
       <NavigationContext value={navigation}>
-        <View aria-modal className="absolute inset-0">
+        <View aria-modal className="absolute inset-0 z-10">
           <IncomingOrderScreen />
         </View>
       </NavigationContext>

@@ -10,4 +10,5 @@ export const useTripOfferStore = create(() => ({
 
 export const getTripOffers = () => useTripOfferStore.getState().tripOffers;
 
+export const findTripOffer = (tripId) => getTripOffers().find((offer) => offer.tripId === tripId);
 export const useHasTripOffers = () => useTripOfferStore((state) => state.tripOffers.length > 0);

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { i18n } from '../../i18n';
 import { showToast } from '../../store/toastStore';
+import { findTripOffer } from '../../store/tripOfferStore';
 import { formatDistance, formatMoney, joinDetails } from '../../utils/formatters';
 import { logError } from '../../utils/logError';
 import { createTaskQueue } from '../../utils/taskQueue';
@@ -34,6 +35,18 @@ export function startAlert(tripOffer, timeoutMs) {
 
 export function stopAlert(tripId) {
   return updateNotifications(({ cancelAlert }) => cancelAlert(tripId));
+}
+
+/**
+ * Stops the alerts that have no open offer. They outlive the JavaScript runtime, which Android
+ * starts afresh for each position once it has killed the app's process.
+ */
+export function stopOrphanedAlerts() {
+  return updateNotifications(async ({ getAlertingTripIds, cancelAlert }) => {
+    for (const tripId of await getAlertingTripIds()) {
+      if (!findTripOffer(tripId)) await cancelAlert(tripId);
+    }
+  });
 }
 
 export function showMessageNotification(message) {

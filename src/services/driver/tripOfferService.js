@@ -10,14 +10,20 @@ import {
   subscribeToDutyStatus,
 } from '../../store/dutyStore';
 import { showToast } from '../../store/toastStore';
-import { getTripOffers, useTripOfferStore } from '../../store/tripOfferStore';
+import { findTripOffer, getTripOffers, useTripOfferStore } from '../../store/tripOfferStore';
 import { logError } from '../../utils/logError';
 import { refreshCurrentTrip, runTripCommand, TRIPS_QUERY_KEY } from '../currentTripService';
 import { getDevice } from '../deviceService';
 import { getErrorMessage } from '../errorService';
 import { queryClient } from '../queryClient';
 import { registerRefresh } from '../synchronizationService';
-import { isAppInBackground, startAlert, stopAlert, warnDriver } from './notificationService';
+import {
+  isAppInBackground,
+  startAlert,
+  stopAlert,
+  stopOrphanedAlerts,
+  warnDriver,
+} from './notificationService';
 
 const CLOSED_OFFER_ERROR_CODES = ['already_taken', 'offer_closed'];
 const MESSAGE_KEY_BY_CLOSE_REASON = {
@@ -30,7 +36,6 @@ const changedTripIdSets = new Set();
 const rejectedSentAtByTripId = new Map();
 let expiryTimer;
 
-const findTripOffer = (tripId) => getTripOffers().find((offer) => offer.tripId === tripId);
 const isAccepting = (tripId) => useTripOfferStore.getState().acceptingTripId === tripId;
 
 /** Stores the offer of a trip, or removes it when `tripOffer` is null. */
@@ -101,6 +106,7 @@ export async function synchronizeTripOffers(requestList) {
   } finally {
     changedTripIdSets.delete(changedTripIds);
   }
+  await stopOrphanedAlerts();
 }
 
 async function refreshTripOffers() {

@@ -129,6 +129,14 @@ describe('a position reply that is older than a socket event', () => {
 });
 
 describe('stopping an alert', () => {
+  it("stops an earlier launch's alert whose offer has closed", async () => {
+    await testDevice.notifications.showAlert({ tripId: 'closed-trip' });
+
+    await replyToNextReport([tripOffer]);
+
+    expect(getAlertingTripIds()).toEqual(['trip-1']);
+  });
+
   it.each([
     ['cancellation', () => emitEvent('offer:closed', { tripId: 'trip-1', reason: 'cancelled' })],
     ["another driver's win while the socket is down", () => replyToNextReport([])],

@@ -9,9 +9,10 @@ const PUBLIC_PATHS = new Set([
   '/auth/login',
 ]);
 
-const SELECT_CALLER = `
+const SELECT_CALLERS = `
   SELECT id, role, name, blocked, deletion_requested_at, session_id
-  FROM users WHERE id = $1 AND deleted_at IS NULL`;
+  FROM users WHERE deleted_at IS NULL`;
+const SELECT_CALLER_BATCH = `${SELECT_CALLERS} AND id = ANY ($1)`;
 
 /**
  * The authenticated user of a request or socket.
@@ -34,7 +35,7 @@ function assertSessionValid(user, sessionId) {
 export async function authenticateToken({ database, requestLimits, sessionTokens }, token) {
   const { userId, sessionId } = await sessionTokens.verifyToken(token);
   await requestLimits.countUserRequest(userId);
-  const caller = await database.queryRow(SELECT_CALLER, [userId]);
+  const caller = await database.queryRowInBatch(SELECT_CALLER_BATCH, [userId]);
   assertSessionValid(caller, sessionId);
   return caller;
 }
@@ -46,9 +47,10 @@ export async function authenticateToken({ database, requestLimits, sessionTokens
  * @returns {Promise<Caller>}
  */
 export async function lockCaller(transaction, caller) {
-  const lockedCaller = await transaction.queryRow(`${SELECT_CALLER} FOR NO KEY UPDATE`, [
-    caller.id,
-  ]);
+  const lockedCaller = await transaction.queryRow(
+    `${SELECT_CALLERS} AND id = $1 FOR NO KEY UPDATE`,
+    [caller.id],
+  );
   assertSessionValid(lockedCaller, caller.sessionId);
   if (lockedCaller.role !== caller.role) throw new ApiError('forbidden');
   return lockedCaller;

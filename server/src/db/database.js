@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { createBatchQuery } from './batchQuery.js';
 import { isDatabaseUnavailableError } from './connectionErrors.js';
 
 const CONNECTION_TIMEOUT_MS = 2_000;
@@ -87,6 +88,15 @@ export function createPool({ databaseUrl, poolSize, logger, pipeline = false }) 
 }
 
 export function createDatabase(pool) {
+  const queryable = createQueryable(pool);
+  const batchQueriesBySql = new Map();
+
+  /** For the statements that run on every position report; see createBatchQuery. */
+  function queryRowInBatch(sql, values) {
+    if (!batchQueriesBySql.has(sql)) batchQueriesBySql.set(sql, createBatchQuery(queryable, sql));
+    return batchQueriesBySql.get(sql)(...values);
+  }
+
   /**
    * Runs `operation` in one transaction, then its `afterCommit` callbacks.
    *
@@ -116,5 +126,5 @@ export function createDatabase(pool) {
     return result;
   }
 
-  return { ...createQueryable(pool), runTransaction, close: () => pool.end() };
+  return { ...queryable, queryRowInBatch, runTransaction, close: () => pool.end() };
 }

@@ -1,6 +1,14 @@
 import { SELECT_ASSIGNED_TRIP_ID } from '../dispatch/driverEligibility.js';
 import { IS_OFFER_OPEN } from '../dispatch/tripOfferQueries.js';
 
+const UPDATE_POSITION_BATCH = `
+  UPDATE driver_profiles
+  SET last_lat = lat, last_lng = lng, last_heading = heading, last_seen_at = now()
+  FROM unnest($1::uuid[], $2::float8[], $3::float8[], $4::float8[]) AS reports (id, lat, lng, heading)
+  WHERE user_id = reports.id AND (available OR EXISTS (${SELECT_ASSIGNED_TRIP_ID}))
+  RETURNING reports.id, (${SELECT_ASSIGNED_TRIP_ID}) AS assigned_trip_id,
+    EXISTS (SELECT FROM trip_offers WHERE driver_id = user_id AND ${IS_OFFER_OPEN}) AS has_open_offers`;
+
 /** Returns false, and changes nothing, when the driver is not approved. */
 export async function markDriverAvailable(transaction, driverId, { lat, lng }) {
   const profile = await transaction.queryRow(
@@ -24,12 +32,6 @@ export async function markDriverUnavailable(transaction, driverId) {
  *
  * @returns {Promise<{ assignedTripId: string | null, hasOpenOffers: boolean } | undefined>}
  */
-export function updateDriverPosition(queryable, driverId, { lat, lng, heading = null }) {
-  return queryable.queryRow(
-    `UPDATE driver_profiles SET last_lat = $2, last_lng = $3, last_heading = $4, last_seen_at = now()
-     WHERE user_id = $1 AND (available OR EXISTS (${SELECT_ASSIGNED_TRIP_ID}))
-     RETURNING (${SELECT_ASSIGNED_TRIP_ID}) AS assigned_trip_id,
-       EXISTS (SELECT FROM trip_offers WHERE driver_id = $1 AND ${IS_OFFER_OPEN}) AS has_open_offers`,
-    [driverId, lat, lng, heading],
-  );
+export function updateDriverPosition(database, driverId, { lat, lng, heading = null }) {
+  return database.queryRowInBatch(UPDATE_POSITION_BATCH, [driverId, lat, lng, heading]);
 }

@@ -73,9 +73,9 @@ it.each([
 it('disconnects a socket whose session ended during its handshake', async () => {
   const customer = await createCustomer(server);
   const { database } = server.context;
-  const { queryRow } = database;
-  vi.spyOn(database, 'queryRow').mockImplementationOnce(async (sql, values) => {
-    const callerRow = await queryRow(sql, values);
+  const { queryRowInBatch } = database;
+  vi.spyOn(database, 'queryRowInBatch').mockImplementationOnce(async (sql, values) => {
+    const callerRow = await queryRowInBatch(sql, values);
     await customer.api.post('/auth/logout').expect(204);
     return callerRow;
   });

@@ -1,3 +1,4 @@
+import { isTransientError } from '../api/apiError';
 import { socket } from '../api/socketClient';
 import { fetchActiveTrip, fetchTrip } from '../api/tripApi';
 import {
@@ -26,6 +27,11 @@ export async function refreshCurrentTrip() {
   else if (isTripActive(shownTrip)) applyTrip(await fetchTrip(shownTrip.id));
 }
 
+function getActiveTripStatus() {
+  const trip = getCurrentTrip();
+  return isTripActive(trip) ? trip.status : null;
+}
+
 /**
  * Shows the trip that `sendCommand` resolves to. After a failure the trip is re-read, because the
  * reply may have been lost or the trip may have changed.
@@ -33,9 +39,12 @@ export async function refreshCurrentTrip() {
  * @param {() => Promise<import('../api/schema').Trip>} sendCommand
  */
 export async function runTripCommand(sendCommand) {
+  const statusAtRequest = getActiveTripStatus();
   try {
     applyTrip(await sendCommand());
   } catch (error) {
+    // The reply was lost, but the socket has delivered the new status.
+    if (isTransientError(error) && getActiveTripStatus() !== statusAtRequest) return;
     refreshCurrentTrip().catch((refreshError) => logError('refreshCurrentTrip', refreshError));
     throw error;
   }

@@ -3,8 +3,10 @@ import { fakeSocket } from '../../test/fakeSocket';
 import { buildAcceptedTrip, buildCustomer, buildTrip } from '../../test/fixtures';
 import { testDevice } from '../../test/testDevice';
 import { flushPromises, setUpServices, signInAs } from '../../test/testServices';
+import { startTrip } from '../api/tripApi';
 import { dismissEndedTrip, getCurrentTrip } from '../store/currentTripStore';
 import { endSession } from '../store/sessionStore';
+import { runTripCommand } from './currentTripService';
 
 const COMPLETED_TRIP = buildAcceptedTrip({ status: 'completed', version: 4 });
 
@@ -44,4 +46,24 @@ it('removes the stored trip on sign-out', () => {
   endSession();
 
   expect(JSON.parse(testDevice.storage.state.getState().currentTrip).state).toEqual({ trip: null });
+});
+
+describe('a command whose reply is lost', () => {
+  const sendStart = () => runTripCommand(() => startTrip('trip-1'));
+
+  it('succeeds when the socket has delivered its result', async () => {
+    fakeApi.setResponse('POST /trips/trip-1/start', () => {
+      fakeSocket.emit('trip:status', buildAcceptedTrip({ status: 'started', version: 3 }));
+      throw new Error('Network Error');
+    });
+
+    await expect(sendStart()).resolves.toBeUndefined();
+  });
+
+  it('fails while the status is unchanged', async () => {
+    fakeApi.setResponse('GET /trips/active', { trip: buildAcceptedTrip() });
+    fakeApi.setError('POST /trips/trip-1/start', 'network_error');
+
+    await expect(sendStart()).rejects.toMatchObject({ code: 'network_error' });
+  });
 });

@@ -2,7 +2,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import { cancelTrip, createTrip, fetchTrip } from '../api/tripApi';
 import { i18n } from '../i18n';
 import { requestConfirmation } from '../store/confirmationStore';
-import { dismissEndedTrip, getCurrentTrip } from '../store/currentTripStore';
+import { dismissEndedTrip } from '../store/currentTripStore';
 import { showToast } from '../store/toastStore';
 import { formatMoney } from '../utils/formatters';
 import { isTripActive } from '../utils/tripStatus';
@@ -39,8 +39,6 @@ export async function orderTrip(request, onFareChange) {
   try {
     await runTripCommand(() => createOrFetchActiveTrip(request));
   } catch (error) {
-    // The reply was lost, but the socket delivered the trip.
-    if (isTripActive(getCurrentTrip())) return;
     if (error.code !== 'fare_changed') throw error;
 
     const { fareEgp } = error.details;
@@ -51,8 +49,15 @@ export async function orderTrip(request, onFareChange) {
   }
 }
 
-export function cancelOrder(tripId) {
-  return runTripCommand(() => cancelTrip(tripId));
+export async function cancelOrder(tripId) {
+  try {
+    await runTripCommand(() => cancelTrip(tripId));
+  } catch (error) {
+    if (error.code !== 'invalid_status') throw error;
+    // An order that expired first needs no toast, since its screen says so.
+    const trip = await fetchTrip(tripId);
+    if (isTripActive(trip)) showToast(i18n.t('customer:waiting.acceptedBeforeCancel'));
+  }
 }
 
 export function dismissCancelledOrder() {

@@ -80,13 +80,21 @@ describe('Cancel', () => {
     expect(screen.getByText('طلبك اتلغى')).toBeOnTheScreen();
   });
 
-  it('shows the trip when a driver accepted first', async () => {
-    fakeApi.setError(CANCEL_TRIP, 'invalid_status');
-    fakeApi.setResponse('GET /trips/active', { trip: buildAcceptedTrip() });
+  describe('after a driver accepted first', () => {
+    beforeEach(async () => {
+      fakeApi.setError(CANCEL_TRIP, 'invalid_status');
+      fakeApi.setResponse('GET /trips/active', { trip: buildAcceptedTrip() });
+      fakeApi.setResponse('GET /trips/trip-1', buildAcceptedTrip());
+      await pressButton('إلغاء الطلب');
+    });
 
-    await pressButton('إلغاء الطلب');
+    it('shows the trip', async () => {
+      expect(await screen.findByText('الكابتن في الطريق')).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText('الكابتن في الطريق')).toBeOnTheScreen();
+    it('says why the order was not cancelled', () => {
+      expect(screen.getByText(/وافق على طلبك قبل الإلغاء/)).toBeOnTheScreen();
+    });
   });
 });
 

@@ -5,6 +5,7 @@ import {
   applyDriverLocation,
   applyTrip,
   getCurrentTrip,
+  removeTrip,
   useCurrentTripStore,
 } from '../store/currentTripStore';
 import { getCurrentUser } from '../store/sessionStore';
@@ -16,6 +17,17 @@ import { registerRefresh } from './synchronizationService';
 /** The first key element of every query that an ended trip outdates, such as history and stats. */
 export const TRIPS_QUERY_KEY = 'trips';
 
+/** Reads the outcome of a trip that ended while its events were lost. */
+async function refreshEndedTrip(tripId) {
+  try {
+    applyTrip(await fetchTrip(tripId));
+  } catch (error) {
+    if (error.code !== 'not_found') throw error;
+    // A database restored from a backup lacks the trip, and its screen has no other exit.
+    removeTrip(tripId);
+  }
+}
+
 export async function refreshCurrentTrip() {
   const role = getCurrentUser()?.role;
   if (role !== 'customer' && role !== 'driver') return;
@@ -23,8 +35,7 @@ export async function refreshCurrentTrip() {
   const { trip: activeTrip } = await fetchActiveTrip();
   const shownTrip = getCurrentTrip();
   if (activeTrip) applyTrip(activeTrip);
-  // The shown trip ended while its events were lost.
-  else if (isTripActive(shownTrip)) applyTrip(await fetchTrip(shownTrip.id));
+  else if (isTripActive(shownTrip)) await refreshEndedTrip(shownTrip.id);
 }
 
 function getActiveTripStatus() {

@@ -33,6 +33,15 @@ it('reads on reconnection a trip that completed while the socket was down', asyn
   expect(getCurrentTrip().status).toBe('completed');
 });
 
+it('removes on reconnection a trip that the server does not have', async () => {
+  fakeApi.setError('GET /trips/trip-1', 'not_found');
+
+  fakeSocket.emit('connect');
+  await flushPromises();
+
+  expect(getCurrentTrip()).toBeNull();
+});
+
 it('does not reopen a dismissed trip for a late event', () => {
   fakeSocket.emit('trip:status', COMPLETED_TRIP);
   dismissEndedTrip();

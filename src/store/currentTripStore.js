@@ -62,3 +62,7 @@ export function applyTrip(trip) {
 export function dismissEndedTrip() {
   if (!isTripActive(getCurrentTrip())) useCurrentTripStore.setState({ trip: null });
 }
+
+export function removeTrip(tripId) {
+  if (getCurrentTrip()?.id === tripId) useCurrentTripStore.setState({ trip: null });
+}

@@ -2,27 +2,23 @@ import { useMutation } from '@tanstack/react-query';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';
 import { completeTrip, startTrip } from '../../api/tripApi';
-import { useHasPassed } from '../../hooks/useSecondsLeft';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { runTripCommand } from '../../services/currentTripService';
 import { requestConfirmation } from '../../store/confirmationStore';
 import { formatMoney } from '../../utils/formatters';
 import { Button } from '../ui/Button';
 
-// Start appears where Accept was, and a started trip cannot be cancelled.
-const DOUBLE_TAP_GUARD_MS = 1_000;
-
 function StartButton({ trip }) {
   const { t } = useTranslation();
   const start = useMutation({ mutationFn: () => runTripCommand(() => startTrip(trip.id)) });
-  const enabledAt = new Date(Date.parse(trip.acceptedAt) + DOUBLE_TAP_GUARD_MS).toISOString();
-  const isEnabled = useHasPassed(enabledAt);
+  const isGuarded = useDoubleTapGuard();
   return (
     <Button
       label={t('driver:trip.start')}
       size="large"
       haptic="medium"
       isLoading={start.isPending}
-      disabled={!isEnabled || start.isPending}
+      disabled={isGuarded || start.isPending}
       onPress={start.mutate}
     />
   );

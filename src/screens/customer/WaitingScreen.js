@@ -7,12 +7,14 @@ import { OrderCountdown } from '../../components/customer/OrderCountdown';
 import { OrderSummaryRow } from '../../components/customer/OrderSummaryRow';
 import { WaitingFrame } from '../../components/customer/WaitingFrame';
 import { Button } from '../../components/ui/Button';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { cancelOrder } from '../../services/orderService';
 import { hideToast } from '../../store/toastStore';
 
 export function WaitingScreen({ trip }) {
   const { t } = useTranslation();
   const cancellation = useMutation({ mutationFn: cancelOrder });
+  const isGuarded = useDoubleTapGuard();
 
   // An order whose reply was lost shows an error toast, which is wrong once its trip appears.
   useEffect(() => hideToast(), []);
@@ -28,6 +30,7 @@ export function WaitingScreen({ trip }) {
         label={t('customer:waiting.cancel')}
         variant="dangerOutline"
         isLoading={cancellation.isPending}
+        disabled={isGuarded || cancellation.isPending}
         onPress={() => cancellation.mutate(trip.id)}
       />
     </WaitingFrame>

@@ -9,6 +9,7 @@ import {
   pressButton,
 } from '../../../test/renderApp';
 import { getOpenedUrls } from '../../../test/testDevice';
+import { DOUBLE_TAP_GUARD_MS } from '../../hooks/useDoubleTapGuard';
 
 const CANCEL_TRIP = 'POST /trips/trip-1/cancel';
 
@@ -70,7 +71,15 @@ describe('while searching', () => {
   });
 });
 
+it('does not cancel on the second tap of a double tap on Order now', async () => {
+  await pressButton('إلغاء الطلب');
+
+  expect(fakeApi.getRequests(CANCEL_TRIP)).toEqual([]);
+});
+
 describe('Cancel', () => {
+  beforeEach(() => advanceTime(DOUBLE_TAP_GUARD_MS));
+
   it('returns to Home with a notice', async () => {
     fakeApi.setResponse(CANCEL_TRIP, buildTrip({ version: 2, status: 'cancelled_by_customer' }));
 

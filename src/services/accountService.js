@@ -3,7 +3,7 @@ import { useConfigStore } from '../store/configStore';
 import { useConsentStore } from '../store/consentStore';
 import { endSession, getCurrentUser, setCurrentUser, useSessionStore } from '../store/sessionStore';
 import { logError } from '../utils/logError';
-import { refreshConfig } from './sessionService';
+import { handleSessionError, refreshConfig } from './sessionService';
 
 /** @param {import('../api/schema').ProfileUpdate} changes */
 export async function updateProfile(changes) {
@@ -26,5 +26,5 @@ export function signOut() {
 
 export async function requestAccountDeletion() {
   await requestDeletion();
-  endSession('deletion_requested');
+  handleSessionError('deletion_requested');
 }

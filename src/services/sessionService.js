@@ -7,15 +7,20 @@ import {
   endSession,
   getCurrentUser,
   onSessionReset,
+  resetSessionScopedStores,
   setCurrentUser,
   useSessionStore,
 } from '../store/sessionStore';
+import { clearSavedPhone } from '../store/signInStore';
 import { showToast } from '../store/toastStore';
 import { queryClient } from './queryClient';
 import { registerRefresh } from './synchronizationService';
 
 /** @param {'unauthorized' | 'blocked' | 'deletion_requested'} code */
 export function handleSessionError(code) {
+  // This user can no longer open Settings to clear the number.
+  if (code === 'deletion_requested' && getCurrentUser()) clearSavedPhone();
+
   if (code !== 'unauthorized') {
     endSession(code);
   } else if (getCurrentUser()) {
@@ -48,6 +53,9 @@ function applyLanguageOfRole() {
 }
 
 export function startSessionService() {
+  // The session is in secure storage, which can become unreadable while the other stores remain.
+  if (!getCurrentUser()) resetSessionScopedStores();
+
   configureHttpSession({
     getToken: () => useSessionStore.getState().token,
     onSessionError: handleSessionError,

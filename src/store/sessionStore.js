@@ -39,7 +39,15 @@ export function onSessionReset(listener) {
   });
 }
 
+const sessionScopedStores = [];
+
 /** Returns `store` to its initial state on every session reset, so it keeps nothing of that user. */
 export function resetWithSession(store) {
-  onSessionReset(() => store.setState(store.getInitialState(), true));
+  sessionScopedStores.push(store);
 }
+
+export function resetSessionScopedStores() {
+  for (const store of sessionScopedStores) store.setState(store.getInitialState(), true);
+}
+
+onSessionReset(resetSessionScopedStores);

@@ -15,7 +15,11 @@ export const useSignInStore = createPersistedStore(
     /** @type {OtpChallenge | null} Code entry is shown while this is set. */
     otpChallenge: null,
   },
-  { name: 'signIn' },
+  {
+    name: 'signIn',
+    // The number of an abandoned sign-in must not outlive the launch.
+    partialize: (state) => ({ ...state, draft: state.otpChallenge ? state.draft : null }),
+  },
 );
 
 /** Keeps the draft, so that the user can correct the number. */

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, fakeApi, getRequestBodies } from '../../../test/fakeApi';
 import { buildConfig, buildCustomer } from '../../../test/fixtures';
 import { pressButton, renderApp } from '../../../test/renderApp';
+import { testDevice } from '../../../test/testDevice';
 import { flushPromises, setUpServices } from '../../../test/testServices';
 import { synchronizeServerClock } from '../../api/serverClock';
 import { useConfigStore } from '../../store/configStore';
@@ -180,6 +181,14 @@ describe('code entry', () => {
     act(() => jest.advanceTimersByTime(1000));
 
     expect(screen.queryByText(RESEND_LABEL) !== null).toBe(isExpected);
+  });
+
+  it('removes the typed number from storage on Back', async () => {
+    await openCodeEntry();
+
+    await pressButton('رجوع');
+
+    expect(await testDevice.storage.getItem('signIn')).not.toContain(PHONE);
   });
 
   it('returns to the typed number on Back', async () => {

@@ -111,6 +111,16 @@ it.each([
   expect(screen.getByText(/وعندك مشوار شغال/)).toBeOnTheScreen();
 });
 
+it('clears the saved number after a deletion request', async () => {
+  fakeApi.setResponse('POST /me/deletion-request', '');
+  await openSettings(buildCustomer());
+
+  await pressButton('طلب حذف البيانات');
+  await pressButton('احذف حسابي');
+
+  expect(useSignInStore.getState().savedPhone).toBeNull();
+});
+
 it('offers an administrator neither an account type nor deletion', async () => {
   await renderApp(buildAdmin());
 

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { ConfigLoadingScreen } from '../screens/common/ConfigLoadingScreen';
 import { CustomerHomeScreen } from '../screens/customer/CustomerHomeScreen';
 import { CustomerSummaryScreen } from '../screens/customer/CustomerSummaryScreen';
 import { CustomerTripScreen } from '../screens/customer/CustomerTripScreen';
@@ -44,7 +45,7 @@ export function CustomerNavigator() {
     if (trip?.status === 'cancelled_by_customer') dismissCancelledOrder();
   }, [trip?.status]);
 
-  if (!hasServiceArea) return null;
+  if (!hasServiceArea) return <ConfigLoadingScreen />;
 
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>

@@ -11,3 +11,7 @@ export const useConfigStore = createPersistedStore(
 
 /** Null only until the first launch has reached the server. */
 export const useConfig = () => useConfigStore((state) => state.config);
+
+/** Null until the configuration has loaded and an administrator has set the number. */
+export const useSupportNumber = () =>
+  useConfigStore((state) => state.config?.supportNumber ?? null);

@@ -1,13 +1,13 @@
 import Headset from 'lucide-react-native/icons/headset';
 import { useTranslation } from 'react-i18next';
 import { openTripSupport } from '../../services/contactService';
-import { useConfig } from '../../store/configStore';
+import { useSupportNumber } from '../../store/configStore';
 import { requestConfirmation } from '../../store/confirmationStore';
 import { IconButton } from '../ui/IconButton';
 
 export function TripSupportButton({ trip }) {
   const { t } = useTranslation();
-  const supportNumber = useConfig()?.supportNumber;
+  const supportNumber = useSupportNumber();
   if (!supportNumber) return null;
 
   async function handlePress() {

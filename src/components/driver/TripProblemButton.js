@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/tokens';
 import { openTripSupport } from '../../services/contactService';
-import { useConfig } from '../../store/configStore';
+import { useSupportNumber } from '../../store/configStore';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -15,7 +15,7 @@ import { CancelTripSheet } from './CancelTripSheet';
 /** Opens support. Before the start, it first offers a choice between support and cancelling. */
 export function TripProblemButton({ trip }) {
   const { t } = useTranslation();
-  const hasSupport = Boolean(useConfig()?.supportNumber);
+  const hasSupport = useSupportNumber() !== null;
   const [openSheetName, setOpenSheetName] = useState(null);
   const canCancel = trip.status === 'accepted';
   const closeSheet = () => setOpenSheetName(null);

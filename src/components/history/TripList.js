@@ -12,7 +12,7 @@ import { SkeletonList } from '../ui/Skeleton';
 export function TripList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCustomer = useCurrentUser().role === 'customer';
+  const isCustomer = useCurrentUser()?.role === 'customer';
   const tripsQuery = usePagedQuery([TRIPS_QUERY_KEY, 'history'], fetchTrips);
 
   return (

@@ -14,13 +14,13 @@ import { useBackHandler } from '../../hooks/useBackHandler';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { openWhatsApp } from '../../services/contactService';
 import { getErrorMessage } from '../../services/errorService';
-import { useConfig } from '../../store/configStore';
+import { useSupportNumber } from '../../store/configStore';
 import { cancelOtpChallenge, useSignInStore } from '../../store/signInStore';
 
 export function CodeEntryScreen() {
   const { t } = useTranslation();
   const isCompact = useIsCompactScreen();
-  const supportNumber = useConfig()?.supportNumber;
+  const supportNumber = useSupportNumber();
   const { draft, otpChallenge } = useSignInStore();
   useBackHandler(cancelOtpChallenge);
   if (!otpChallenge) return null;

@@ -9,12 +9,12 @@ import { SwitchRow } from '../../components/ui/Switch';
 import { TextButton } from '../../components/ui/TextButton';
 import { colors } from '../../constants/tokens';
 import { signInWithPhone } from '../../services/signInService';
-import { useConfig } from '../../store/configStore';
+import { useSupportNumber } from '../../store/configStore';
 import { useSignInStore } from '../../store/signInStore';
 
 export function PhoneSignInScreen({ navigation }) {
   const { t } = useTranslation();
-  const hasSupportNumber = Boolean(useConfig()?.supportNumber);
+  const hasSupportNumber = useSupportNumber() !== null;
   const { draft, savedPhone } = useSignInStore();
   const { control, handleSubmit } = useForm({
     defaultValues: draft ?? { phone: savedPhone ?? '', role: 'customer', shouldSavePhone: true },

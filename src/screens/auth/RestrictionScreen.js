@@ -9,7 +9,7 @@ import { ScreenContent } from '../../components/ui/ScreenContent';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { openWhatsApp } from '../../services/contactService';
 import { dismissRestriction } from '../../services/signInService';
-import { useConfig } from '../../store/configStore';
+import { useSupportNumber } from '../../store/configStore';
 import { useSessionStore } from '../../store/sessionStore';
 
 const APPEARANCES = {
@@ -20,7 +20,7 @@ const APPEARANCES = {
 /** Shown to an account that is blocked or awaits deletion. */
 export function RestrictionScreen() {
   const { t } = useTranslation();
-  const supportNumber = useConfig()?.supportNumber;
+  const supportNumber = useSupportNumber();
   const restriction = useSessionStore((state) => state.restriction);
   useBackHandler(dismissRestriction);
   if (!restriction) return null;

@@ -73,6 +73,18 @@ describe('consent', () => {
   });
 });
 
+it('opens Home after Retry when a restored session has no configuration', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  useConfigStore.setState({ config: null });
+  fakeApi.setError('GET /config', 'network_error');
+  await renderApp(buildCustomer());
+  fakeApi.setResponse('GET /config', buildConfig());
+
+  await pressButton('جرّب تاني');
+
+  expect(screen.getByText('على فين؟')).toBeOnTheScreen();
+});
+
 describe('phone sign-in', () => {
   it('sends a pasted international number in the local form', async () => {
     await renderApp();

@@ -14,7 +14,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenContent } from '../../components/ui/ScreenContent';
 import { openTripSupport } from '../../services/contactService';
 import { TRIPS_QUERY_KEY } from '../../services/currentTripService';
-import { useConfig } from '../../store/configStore';
+import { useSupportNumber } from '../../store/configStore';
 import { fillDraftFromTrip } from '../../store/orderDraftStore';
 import { useCurrentUser } from '../../store/sessionStore';
 
@@ -35,8 +35,8 @@ function OtherPartyCard({ person, roleLabel }) {
 export function TripDetailScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { tripId } = route.params;
-  const isCustomer = useCurrentUser().role === 'customer';
-  const { supportNumber } = useConfig();
+  const isCustomer = useCurrentUser()?.role === 'customer';
+  const supportNumber = useSupportNumber();
   const tripQuery = useQuery({
     queryKey: [TRIPS_QUERY_KEY, tripId],
     queryFn: () => fetchTrip(tripId),

@@ -81,7 +81,7 @@ test('driver home on a weak network', async ({ server, openApp }) => {
 
 for (const [verification, expectedText] of [
   ['none', 'وثّق حسابك وابدأ شغل'],
-  ['pending', 'صورك تحت المراجعة'],
+  ['pending', 'بياناتك تحت المراجعة'],
   ['rejected', 'التوثيق اترفض'],
 ]) {
   test(`driver home with verification ${verification}`, async ({ server, openApp }) => {

@@ -127,5 +127,5 @@ test('fare sheet without a fare', async ({ server, openApp }) => {
 
   await failRequests(page, '/route');
   await page.reload();
-  await captureWithText(page, 'مش قادرين نتصل', 'customer-fare-error');
+  await captureWithText(page, 'الاتصال ضعيف أو مقطوع', 'customer-fare-error');
 });

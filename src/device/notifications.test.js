@@ -93,7 +93,7 @@ it('lists the trips of the displayed alerts, and no other notification', async (
 it('cancels messages and leaves alerts alone', async () => {
   await notifications.showAlert(ALERT);
   const { id: alertId } = getLastArgument(nativeModule.displayNotification);
-  await notifications.showMessage('مبقتش متاح');
+  await notifications.showMessage('مبقيتش متاح');
   const { id } = getLastArgument(nativeModule.displayNotification);
   nativeModule.getDisplayedNotifications.mockResolvedValue([{ id }, { id: alertId }]);
 

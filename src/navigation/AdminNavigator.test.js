@@ -132,7 +132,7 @@ describe('settings', () => {
 
     await pressButton('رجوع');
 
-    expect(screen.getByText('الخروج دون حفظ؟')).toBeOnTheScreen();
+    expect(screen.getByText('لم تُحفظ التغييرات')).toBeOnTheScreen();
   });
 
   it('asks on the home screen for a support number that a save removed', async () => {

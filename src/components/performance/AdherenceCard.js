@@ -59,7 +59,7 @@ export function AdherenceCard({ adherence }) {
         <Notice
           icon={Info}
           tone="neutral"
-          message={t('history:adherence.takenByOthers', { offerCount: offersTakenByOthers })}
+          message={t('history:adherence.takenByOthers', { count: offersTakenByOthers })}
         />
       )}
     </Card>

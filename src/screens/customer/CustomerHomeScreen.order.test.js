@@ -90,7 +90,7 @@ describe('Order now', () => {
     await pressButton(ORDER_NOW);
 
     expect(await screen.findByText('بندوّر لك على كابتن')).toBeOnTheScreen();
-    expect(screen.queryByText(/مش قادرين نتصل/)).toBeNull();
+    expect(screen.queryByText(/الاتصال ضعيف أو مقطوع/)).toBeNull();
   });
 });
 

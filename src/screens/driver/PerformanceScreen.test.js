@@ -58,7 +58,7 @@ it('says how many missed offers another driver won', async () => {
     offersTakenByOthers: 3,
   });
 
-  expect(screen.getByText(/كابتن تاني سبقك في 3/)).toBeOnTheScreen();
+  expect(screen.getByText(/كابتن تاني سبقك في 3 طلبات/)).toBeOnTheScreen();
 });
 
 it('lists the trip of an erased customer with its fare', async () => {

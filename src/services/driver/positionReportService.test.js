@@ -136,7 +136,7 @@ describe('without the background permission', () => {
 
     expect(getRequestBodies(SET_AVAILABILITY)).toEqual([{ available: false }]);
     expect(getLocationState().isTracking).toBe(false);
-    expect(getNotificationState().messages).toEqual([expect.stringContaining('مبقتش متاح')]);
+    expect(getNotificationState().messages).toEqual([expect.stringContaining('مبقيتش متاح')]);
   });
 
   it('stays available while the driver is in Settings to grant it', async () => {

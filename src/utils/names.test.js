@@ -1,4 +1,4 @@
-import { getFirstName } from './names';
+import { getFirstName, getInitial } from './names';
 
 it.each([
   ['منى السيد', 'منى'],
@@ -8,4 +8,13 @@ it.each([
   ['Mona', 'Mona'],
 ])('takes the first name of %s', (fullName, expected) => {
   expect(getFirstName(fullName)).toBe(expected);
+});
+
+it.each([
+  ['منى السيد', 'م'],
+  ['هالة مصطفى', 'هـ'],
+  ['«أبو علي»', 'أ'],
+  ['mona', 'M'],
+])('takes the initial of %s', (name, expected) => {
+  expect(getInitial(name)).toBe(expected);
 });

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import constraints from '../../api/constraints.json';
+import { LETTER_OR_DIGIT_PATTERN } from '../../utils/names';
 import { FormTextField } from '../ui/TextField';
-
-const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
 
 /** @param {{ form: ReturnType<typeof import('../../hooks/useProfileForm').useProfileForm> }} props */
 export function ProfileFields({ form: { control, hasPlate, setFocus, submitForm } }) {

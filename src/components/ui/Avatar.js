@@ -1,6 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
 import { colors } from '../../constants/tokens';
+import { getInitial } from '../../utils/names';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
@@ -15,7 +16,6 @@ export function Avatar({ name, size = 'small' }) {
   const { diameter, textSize } = SIZES[size];
   if (!name) return <IconCircle icon={UserRound} tone="neutral" size={diameter} />;
 
-  const [initial] = name;
   return (
     <View
       aria-hidden
@@ -23,7 +23,7 @@ export function Avatar({ name, size = 'small' }) {
       style={{ width: diameter, height: diameter }}
     >
       <Text size={textSize} weight="bold" align="center" color={colors.primary.dark}>
-        {initial.toUpperCase()}
+        {getInitial(name)}
       </Text>
     </View>
   );

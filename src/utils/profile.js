@@ -2,7 +2,12 @@ import { normalizeDigits } from './digits';
 
 /** @import { ProfileUpdate, User } from '../api/schema' */
 
-const collapseWhitespace = (text) => text.replace(/\s+/g, ' ').trim();
+/** Matches the server's cleaning, which also removes the direction marks of pasted text. */
+const cleanText = (text) =>
+  text
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 
 /** @param {User} user */
 export function isProfileComplete({ name, role, driverProfile }) {
@@ -12,8 +17,8 @@ export function isProfileComplete({ name, role, driverProfile }) {
 /** @returns {ProfileUpdate} The profile form's values. Only a driver's form has `plate`. */
 export function createProfileUpdate({ name, plate }) {
   return {
-    name: collapseWhitespace(name),
-    plate: plate && normalizeDigits(collapseWhitespace(plate)),
+    name: cleanText(name),
+    plate: plate && normalizeDigits(cleanText(plate)),
   };
 }
 

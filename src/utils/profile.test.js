@@ -9,6 +9,10 @@ it('keeps the approval when only spacing and digit forms differ', () => {
   expect(isApprovalRevokedBy(DRIVER, update)).toBe(false);
 });
 
+it('removes the direction marks of a pasted name', () => {
+  expect(createProfileUpdate({ name: '\u200Fمنى السيد\u200F' }).name).toBe('منى السيد');
+});
+
 it('revokes the approval for a new plate', () => {
   expect(isApprovalRevokedBy(DRIVER, { name: DRIVER.name, plate: '77' })).toBe(true);
 });

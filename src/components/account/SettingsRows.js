@@ -3,8 +3,6 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { colors } from '../../constants/tokens';
 import { useDeletionRequest, useRoleSwitch } from '../../hooks/useAccountActions';
 import { signOut } from '../../services/accountService';
 import { requestConfirmation } from '../../store/confirmationStore';
@@ -12,29 +10,17 @@ import { getCurrentTrip } from '../../store/currentTripStore';
 import { clearSavedPhone } from '../../store/signInStore';
 import { showToast } from '../../store/toastStore';
 import { isTripActive } from '../../utils/tripStatus';
+import { ActionRow } from '../ui/ActionRow';
 import { ListRow } from '../ui/ListRow';
-
-function AccountActionRow({ action: { startAction, isPending }, ...rowProps }) {
-  return (
-    <ListRow
-      aria-label={rowProps.title}
-      aria-busy={isPending}
-      disabled={isPending}
-      onPress={startAction}
-      hasChevron={!isPending}
-      trailing={isPending && <ActivityIndicator color={colors.primary.DEFAULT} />}
-      {...rowProps}
-    />
-  );
-}
 
 export function RoleSwitchRow({ currentRole }) {
   const { t } = useTranslation();
   const targetRole = currentRole === 'driver' ? 'customer' : 'driver';
   const roleSwitch = useRoleSwitch(targetRole);
   return (
-    <AccountActionRow
-      action={roleSwitch}
+    <ActionRow
+      onPress={roleSwitch.startAction}
+      isLoading={roleSwitch.isPending}
       icon={ArrowLeftRight}
       title={t('account:roleSwitch.action')}
       subtitle={t(`account:roleSwitch.${targetRole}.description`)}
@@ -46,8 +32,9 @@ export function DeletionRow() {
   const { t } = useTranslation();
   const deletionRequest = useDeletionRequest();
   return (
-    <AccountActionRow
-      action={deletionRequest}
+    <ActionRow
+      onPress={deletionRequest.startAction}
+      isLoading={deletionRequest.isPending}
       icon={Trash}
       tone="danger"
       title={t('account:deletion.action')}

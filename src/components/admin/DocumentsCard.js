@@ -1,11 +1,10 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { colors } from '../../constants/tokens';
 import { Card } from '../ui/Card';
-import { Notice } from '../ui/Notice';
+import { RetryNotice } from '../ui/RetryNotice';
 import { Skeleton } from '../ui/Skeleton';
 import { SecondaryText, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -53,12 +52,9 @@ export function DocumentsCard({ selfieQuery, idImageQuery, onOpen }) {
   return (
     <Card title={t('admin:user.documents')}>
       {failedQueries.length > 0 && (
-        <Notice
-          icon={TriangleAlert}
-          tone="danger"
+        <RetryNotice
           message={t('admin:documents.errorTitle')}
-          actionLabel={t('common:retry')}
-          onAction={() => failedQueries.forEach((query) => query.refetch())}
+          onRetry={() => failedQueries.forEach((query) => query.refetch())}
         />
       )}
       <View className="flex-row gap-2">

@@ -10,6 +10,7 @@ import { parseDecimal } from '../../utils/decimals';
 import { formatKilometers } from '../../utils/formatters';
 import { Money } from '../ui/Money';
 import { Notice } from '../ui/Notice';
+import { RetryNotice } from '../ui/RetryNotice';
 import { Text } from '../ui/Text';
 
 /** Returns the price in the field `name`, or null while it is invalid. */
@@ -33,12 +34,11 @@ export function ExampleFare({ control }) {
   }
   if (fareQuery.isLoadingError) {
     return (
-      <Notice
+      <RetryNotice
         icon={Calculator}
         tone="neutral"
         message={t('admin:settings.example.error')}
-        actionLabel={t('common:retry')}
-        onAction={fareQuery.refetch}
+        onRetry={fareQuery.refetch}
       />
     );
   }

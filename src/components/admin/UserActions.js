@@ -7,13 +7,12 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { colors } from '../../constants/tokens';
 import {
   useBlockCommands,
   useDeletionCommands,
   useVerificationCommands,
 } from '../../hooks/useUserCommands';
+import { ActionRow } from '../ui/ActionRow';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
@@ -21,11 +20,10 @@ import { ReasonPrompt } from './ReasonPrompt';
 
 function CommandRow({ command, ...rowProps }) {
   return (
-    <ListRow
+    <ActionRow
       onPress={command.run}
-      disabled={command.isPending}
+      isLoading={command.isPending}
       hasChevron={false}
-      trailing={command.isPending && <ActivityIndicator color={colors.primary.DEFAULT} />}
       {...rowProps}
     />
   );

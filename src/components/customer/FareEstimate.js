@@ -1,11 +1,11 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import RouteOff from 'lucide-react-native/icons/route-off';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../services/errorService';
 import { useIsOnline } from '../../store/connectionStore';
 import { Notice } from '../ui/Notice';
+import { RetryNotice } from '../ui/RetryNotice';
 import { FareCard } from './FareCard';
 
 // Only other pins can resolve these, so they have no Retry.
@@ -20,15 +20,7 @@ function EstimateError({ error, onRetry }) {
   }
   if (!isOnline)
     return <Notice icon={WifiOff} tone="neutral" message={t('customer:fare.offline')} />;
-  return (
-    <Notice
-      icon={TriangleAlert}
-      tone="danger"
-      message={getErrorMessage(error)}
-      actionLabel={t('common:retry')}
-      onAction={onRetry}
-    />
-  );
+  return <RetryNotice message={getErrorMessage(error)} onRetry={onRetry} />;
 }
 
 /** The fare of `useTripEstimate`'s query, or the reason why there is none. */

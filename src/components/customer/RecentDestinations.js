@@ -6,7 +6,7 @@ import { fetchRecentDestinations } from '../../api/tripApi';
 import { TRIPS_QUERY_KEY } from '../../services/currentTripService';
 import { splitAddress } from '../../utils/formatters';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
+import { RetryNotice } from '../ui/RetryNotice';
 import { SkeletonList } from '../ui/Skeleton';
 
 /** Lists the drop-offs of the latest trips, all of them unless `maxCount` is given. */
@@ -21,12 +21,11 @@ export function RecentDestinations({ maxCount, onSelect, emptyState = null }) {
   if (isPending) return <SkeletonList count={maxCount} className="gap-0" />;
   if (!data) {
     return (
-      <Notice
+      <RetryNotice
         icon={Clock}
         tone="neutral"
         message={t('customer:home.recentsFailed')}
-        actionLabel={t('common:retry')}
-        onAction={refetch}
+        onRetry={refetch}
       />
     );
   }

@@ -3,10 +3,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/tokens';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
+import { TripRouteMap } from '../trip/TripRouteMap';
 import { Gradient } from '../ui/Gradient';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { ScreenStatusBar } from '../ui/ScreenStatusBar';
-import { TripRouteMap } from './TripRouteMap';
 
 const MAP_HEIGHT_RATIO = 0.34;
 const FADE_HEIGHT = 120;

@@ -7,29 +7,12 @@ import { useDriverStats } from '../../hooks/useDriverStats';
 import { formatNumber } from '../../utils/formatters';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
-import { StatRow } from '../ui/StatRow';
+import { RetryNotice } from '../ui/RetryNotice';
+import { StatRow, StatRowSkeleton } from '../ui/StatRow';
 
-function FigureSkeleton() {
-  return (
-    <View className="h-13 flex-1 items-center justify-center gap-3">
-      <SkeletonBlock className="h-5 w-14" />
-      <SkeletonBlock className="h-3 w-20" />
-    </View>
-  );
-}
-
-function TodayFigures({ today }) {
+function TodayStats({ today }) {
   const { t } = useTranslation();
-  if (!today) {
-    return (
-      <Skeleton className="flex-row">
-        <FigureSkeleton />
-        <FigureSkeleton />
-      </Skeleton>
-    );
-  }
+  if (!today) return <StatRowSkeleton count={2} />;
   const earnings = {
     label: t('driver:home.todayEarnings'),
     value: formatNumber(today.earningsEgp),
@@ -49,17 +32,16 @@ export function TodaySummary() {
   return (
     <View className="gap-1">
       {isError && !stats ? (
-        <Notice
+        <RetryNotice
           icon={CircleAlert}
           tone="neutral"
           message={t('driver:home.statsError')}
-          actionLabel={t('common:retry')}
-          onAction={refetch}
+          onRetry={refetch}
         />
       ) : (
         <Card>
           <View className="-mx-2 -my-1">
-            <TodayFigures today={stats?.today} />
+            <TodayStats today={stats?.today} />
           </View>
         </Card>
       )}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '../../constants/tokens';
 import { formatTime, formatWeekdayAndDate } from '../../utils/dates';
-import { TripMap } from '../map/TripMap';
 import { Card, Divider } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
 import { Money } from '../ui/Money';
@@ -12,6 +11,7 @@ import { CancelReasonNotice } from './CancelReasonNotice';
 import { FareBreakdown } from './FareBreakdown';
 import { LoadNote } from './LoadNote';
 import { TripCardSkeleton } from './TripCard';
+import { TripRouteMap } from './TripRouteMap';
 import { TripStatusBadge } from './TripStatusBadge';
 import { TripStops } from './TripStops';
 
@@ -38,7 +38,7 @@ function OverviewCard({ trip }) {
   );
 }
 
-function FareCard({ trip }) {
+function FareTotalCard({ trip }) {
   const { t } = useTranslation();
   const isCancelled = trip.cancelledAt !== null;
   return (
@@ -65,19 +65,12 @@ export function TripDetails({ trip, children }) {
     <>
       {trip.pickup && (
         <View className="h-52 overflow-hidden rounded-card border border-border bg-map-land">
-          <TripMap
-            pickup={trip.pickup}
-            dropoff={trip.dropoff}
-            driver={trip.driver?.location ?? undefined}
-            polyline={trip.polyline}
-            isApproximate={trip.distanceSource === 'straight_line'}
-            isInteractive={false}
-          />
+          <TripRouteMap trip={trip} />
         </View>
       )}
       <OverviewCard trip={trip} />
       {children}
-      <FareCard trip={trip} />
+      <FareTotalCard trip={trip} />
       <Card title={t('history:detail.timeline')}>
         {TIME_FIELDS.filter((field) => trip[field]).map((field) => (
           <DetailRow

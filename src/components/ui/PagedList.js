@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { colors } from '../../constants/tokens';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { getErrorMessage } from '../../services/errorService';
-import { Notice } from './Notice';
 import { QueryContent } from './QueryContent';
+import { RetryNotice } from './RetryNotice';
 import { ScreenContent } from './ScreenContent';
 
 function ItemSeparator() {
@@ -19,13 +18,7 @@ function NextPageStatus({ query }) {
   return (
     <View className="min-h-15 justify-center pt-3">
       {query.isFetchNextPageError && !query.isFetching ? (
-        <Notice
-          icon={TriangleAlert}
-          tone="danger"
-          message={getErrorMessage(query.error)}
-          actionLabel={t('common:retry')}
-          onAction={query.fetchNextPage}
-        />
+        <RetryNotice message={getErrorMessage(query.error)} onRetry={query.fetchNextPage} />
       ) : (
         <ActivityIndicator aria-label={t('common:loading')} color={colors.primary.DEFAULT} />
       )}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Skeleton, SkeletonBlock } from './Skeleton';
 import { SecondaryText, Text } from './Text';
 
 /** @param {{ stats: { label: string, value: string, unit?: string }[] }} props */
@@ -19,5 +20,18 @@ export function StatRow({ stats }) {
         </View>
       ))}
     </View>
+  );
+}
+
+export function StatRowSkeleton({ count }) {
+  return (
+    <Skeleton className="flex-row">
+      {Array.from({ length: count }, (_value, index) => (
+        <View key={index} className="h-13 flex-1 items-center justify-center gap-3">
+          <SkeletonBlock className="h-5 w-12" />
+          <SkeletonBlock className="h-3 w-2/3" />
+        </View>
+      ))}
+    </Skeleton>
   );
 }

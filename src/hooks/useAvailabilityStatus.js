@@ -1,11 +1,10 @@
 import { useSyncExternalStore } from 'react';
 import { getServerTime } from '../api/serverClock';
+import { MAX_POSITION_AGE_MS } from '../constants/dispatch';
 import { useIsOnline } from '../store/connectionStore';
 import { useAvailabilityStore, useDriverPositionStore, useDutyStatus } from '../store/dutyStore';
 import { getCurrentUser } from '../store/sessionStore';
 
-// The server dispatches only to drivers that it has seen within this time.
-const MAX_POSITION_AGE_MS = 120_000;
 const AGE_CHECK_INTERVAL_MS = 1_000;
 
 function isPositionRecent() {

@@ -1,19 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createPromotion, deletePromotion, updatePromotion } from '../api/adminApi';
 import { getDefaultPromotionPeriod } from '../services/adminTimeService';
 import { useAdminCommand } from './useAdminCommand';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useFormExit } from './useFormExit';
 
 const EMPTY_PROMOTION = { audience: 'customer', title: '', body: '' };
 
 /** Edits `promotion`, or creates one when it is undefined. Leaves the screen when that is done. */
 export function usePromotionForm(promotion) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { id, ...defaultValues } = promotion ?? {
     ...EMPTY_PROMOTION,
     ...getDefaultPromotionPeriod(),
@@ -37,11 +34,7 @@ export function usePromotionForm(promotion) {
   });
 
   const isFinished = saveCommand.isSuccess || deleteCommand.isSuccess;
-  useDiscardConfirmation(formState.isDirty && !isFinished);
-  // An effect, because leaving has to follow the render that turns the discard confirmation off.
-  useEffect(() => {
-    if (isFinished && navigation.isFocused()) navigation.goBack();
-  }, [isFinished, navigation]);
+  useFormExit({ isDirty: formState.isDirty, isFinished });
 
   return {
     control,

@@ -1,5 +1,6 @@
 import { updateSettings } from '../api/adminApi';
 import constraints from '../api/constraints.json';
+import { isValidLocalPhone } from '../api/validators';
 import { i18n } from '../i18n';
 import { parseDecimal } from '../utils/decimals';
 import { logError } from '../utils/logError';
@@ -20,7 +21,6 @@ export const DECIMAL_COUNT_BY_FIELD = {
 
 const NUMBER_FIELDS = Object.keys(DECIMAL_COUNT_BY_FIELD);
 const PHONE_FIELDS = ['supportNumber', 'contractingNumber'];
-const PHONE_PATTERN = new RegExp(constraints.LocalPhone.pattern);
 
 /** Returns the message for `text` in a numeric field, or undefined when it is valid. */
 export function getNumberError(
@@ -45,7 +45,7 @@ export function getNumberError(
 
 /** Returns the message for `text` in a phone field, or undefined when it is valid or blank. */
 export function getPhoneError(text) {
-  const isValid = text.trim() === '' || PHONE_PATTERN.test(convertToLocalPhone(text));
+  const isValid = text.trim() === '' || isValidLocalPhone(convertToLocalPhone(text));
   return isValid ? undefined : i18n.t('admin:settings.errors.phone');
 }
 

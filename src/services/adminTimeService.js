@@ -1,12 +1,11 @@
 import { getRemainingMs, getServerTime } from '../api/serverClock';
+import { MAX_POSITION_AGE_MS } from '../constants/dispatch';
 import { addToIsoDate, formatIsoDate } from '../utils/calendar';
 
 export const DELETION_PERIOD_DAYS = 30;
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DEFAULT_PROMOTION_DAYS = 7;
-// The age at which dispatch stops treating a driver as present.
-const STALE_LOCATION_AGE_MS = 2 * 60 * 1000;
 
 /** Returns today as `YYYY-MM-DD`, by the server's clock. */
 export function getToday() {
@@ -31,5 +30,5 @@ export function getDeletionDaysLeft(deletionDueAt) {
 }
 
 export function isLocationStale({ seenAt }) {
-  return getServerTime() - Date.parse(seenAt) > STALE_LOCATION_AGE_MS;
+  return getServerTime() - Date.parse(seenAt) > MAX_POSITION_AGE_MS;
 }

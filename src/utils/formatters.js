@@ -1,4 +1,5 @@
 import { i18n } from '../i18n';
+import { convertToLocalPhone } from './phone';
 
 const ADDRESS_SEPARATOR = '، ';
 const METERS_PER_KM = 1000;
@@ -36,6 +37,10 @@ export function formatCountdown(totalSeconds) {
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function formatRoleAndPhone({ role, phone }) {
+  return joinDetails(i18n.t(`account:role.${role}`), convertToLocalPhone(phone));
 }
 
 export function joinAddress(...parts) {

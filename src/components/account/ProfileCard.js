@@ -1,8 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { joinDetails } from '../../utils/formatters';
-import { convertToLocalPhone } from '../../utils/phone';
+import { formatRoleAndPhone } from '../../utils/formatters';
 import { VerifiedBadge } from '../trip/VerifiedBadge';
 import { Avatar } from '../ui/Avatar';
 import { Card, Divider } from '../ui/Card';
@@ -24,9 +23,7 @@ export function ProfileCard({ user: { name, phone, role, driverProfile }, onEdit
             </Text>
             {isDriver && driverProfile.verification === 'approved' && <VerifiedBadge />}
           </View>
-          <SecondaryText size={14}>
-            {joinDetails(t(`account:role.${role}`), convertToLocalPhone(phone))}
-          </SecondaryText>
+          <SecondaryText size={14}>{formatRoleAndPhone({ role, phone })}</SecondaryText>
         </View>
         <IconCircle icon={Pencil} tone="neutral" size={36} />
       </View>

@@ -8,7 +8,7 @@ export function DriverDetailRows({ driverProfile }) {
   const { plate, verification, submittedAt, lastSeenAt } = driverProfile;
   return (
     <>
-      {plate !== null && <DetailRow label={t('admin:user.plate')} value={plate} />}
+      {plate !== null && <DetailRow label={t('account:profile.plate.label')} value={plate} />}
       <DetailRow
         label={t('admin:user.verification')}
         value={t(`admin:userStatus.${verification}`)}

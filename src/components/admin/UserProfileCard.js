@@ -3,8 +3,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../utils/dates';
-import { joinDetails } from '../../utils/formatters';
-import { convertToLocalPhone } from '../../utils/phone';
+import { formatRoleAndPhone } from '../../utils/formatters';
 import { CallButton } from '../trip/CallButton';
 import { PersonRow } from '../trip/PersonRow';
 import { Card, Divider } from '../ui/Card';
@@ -51,7 +50,7 @@ export function UserProfileCard({ user, children }) {
         avatarSize="medium"
         numberOfLines={0}
         isVerified={user.driverProfile?.verification === 'approved'}
-        subtitle={joinDetails(t(`account:role.${user.role}`), convertToLocalPhone(user.phone))}
+        subtitle={formatRoleAndPhone(user)}
         trailing={<CallButton person={{ name, phone: user.phone }} />}
       />
       <RestrictionNotices user={user} />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../utils/formatters';
-import { convertToLocalPhone } from '../../utils/phone';
+import { formatRoleAndPhone } from '../../utils/formatters';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 
@@ -11,7 +10,7 @@ export function UserRow({ user, ...rowProps }) {
     <ListRow
       leading={<Avatar name={user.name} />}
       title={user.name ?? t('admin:users.unnamed')}
-      subtitle={joinDetails(t(`account:role.${user.role}`), convertToLocalPhone(user.phone))}
+      subtitle={formatRoleAndPhone(user)}
       {...rowProps}
     />
   );

@@ -2,16 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import constraints from '../../api/constraints.json';
+import { isValidLocalPhone } from '../../api/validators';
 import { colors } from '../../constants/tokens';
 import { convertToLocalPhone } from '../../utils/phone';
 import { formatPhoneInput } from '../../utils/signInInput';
 import { IconCircle } from '../ui/IconCircle';
 import { TextField } from '../ui/TextField';
-
-const LOCAL_PHONE_PATTERN = new RegExp(constraints.LocalPhone.pattern);
-
-const isValidPhone = (text) => LOCAL_PHONE_PATTERN.test(text);
 
 /** The form's `phone` field. Its value is in the local form, however the number was entered. */
 export function PhoneField({ control, onSubmitEditing }) {
@@ -22,7 +18,7 @@ export function PhoneField({ control, onSubmitEditing }) {
   } = useController({
     control,
     name: 'phone',
-    rules: { validate: (phone) => isValidPhone(phone) || t('auth:signIn.invalidPhone') },
+    rules: { validate: (phone) => isValidLocalPhone(phone) || t('auth:signIn.invalidPhone') },
   });
 
   return (
@@ -39,7 +35,7 @@ export function PhoneField({ control, onSubmitEditing }) {
       autoComplete="tel"
       enterKeyHint="done"
       inputClassName={`text-left text-18 ${value ? 'font-bold' : 'font-regular'}`}
-      leading={isValidPhone(value) && <IconCircle icon={Check} tone="solid" size={28} />}
+      leading={isValidLocalPhone(value) && <IconCircle icon={Check} tone="solid" size={28} />}
       trailing={<Smartphone size={20} color={colors.foreground.secondary} />}
     />
   );

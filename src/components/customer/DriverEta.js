@@ -1,13 +1,12 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_POSITION_AGE_MS } from '../../constants/dispatch';
 import { colors } from '../../constants/tokens';
 import { useHasPassed } from '../../hooks/useSecondsLeft';
 import { useTripDriverLocationStore } from '../../store/currentTripStore';
 import { formatTime } from '../../utils/dates';
 import { Text } from '../ui/Text';
-
-const LOCATION_MAX_AGE_MINUTES = 2;
 
 function MinutesBadge({ minutes }) {
   const { t } = useTranslation();
@@ -42,7 +41,7 @@ function LastSeenBadge({ seenAt }) {
 }
 
 function LocationBadge({ location: { seenAt, etaMinutes } }) {
-  const isStale = useHasPassed(dayjs(seenAt).add(LOCATION_MAX_AGE_MINUTES, 'minute').toISOString());
+  const isStale = useHasPassed(dayjs(seenAt).add(MAX_POSITION_AGE_MS, 'ms').toISOString());
   return isStale ? (
     <LastSeenBadge seenAt={seenAt} />
   ) : (

@@ -39,7 +39,7 @@ export function ActiveTripView({ trip }) {
       <TripProgress status={trip.status} />
       <PersonRow
         name={trip.customer.name}
-        subtitle={t('driver:trip.customer')}
+        subtitle={t('trip:party.customer')}
         avatarSize={isCompact ? 'small' : 'medium'}
         trailing={
           <>

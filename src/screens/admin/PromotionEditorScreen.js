@@ -17,7 +17,7 @@ export function PromotionEditorScreen({ route }) {
       title={promotion ? t('admin:promotionEditor.editTitle') : t('admin:promotions.create')}
       footer={
         <Button
-          label={promotion ? t('admin:saveChanges') : t('admin:promotionEditor.publish')}
+          label={promotion ? t('common:saveChanges') : t('admin:promotionEditor.publish')}
           isLoading={isSaving}
           isDisabled={deleteCommand.isPending}
           onPress={submitForm}

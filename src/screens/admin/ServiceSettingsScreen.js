@@ -20,7 +20,7 @@ function SettingsForm({ settings, isSupportFirst = false }) {
   return (
     <Screen
       title={t('admin:settings.title')}
-      footer={<Button label={t('admin:saveChanges')} isLoading={isSaving} onPress={submitForm} />}
+      footer={<Button label={t('common:saveChanges')} isLoading={isSaving} onPress={submitForm} />}
     >
       <ScreenContent>
         {isSupportFirst && <SupportSettingsCard control={control} />}

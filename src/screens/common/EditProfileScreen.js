@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileFields } from '../../components/account/ProfileFields';
 import { Button } from '../../components/ui/Button';
@@ -9,7 +8,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenContent } from '../../components/ui/ScreenContent';
 import { SecondaryText } from '../../components/ui/Text';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { updateProfile } from '../../services/accountService';
 import { requestConfirmation } from '../../store/confirmationStore';
@@ -17,14 +16,10 @@ import { useCurrentUser } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 import { isApprovalRevokedBy } from '../../utils/profile';
 
-export function EditProfileScreen({ navigation }) {
+export function EditProfileScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const {
-    mutate,
-    isPending,
-    isSuccess: isSaved,
-  } = useMutation({
+  const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: updateProfile,
     onSuccess: () => showToast(t('account:profile.saved'), 'success'),
   });
@@ -42,11 +37,7 @@ export function EditProfileScreen({ navigation }) {
     if (!isApprovalRevokedBy(user, update) || (await confirmNewReview())) mutate(update);
   });
 
-  useDiscardConfirmation(form.isDirty && !isSaved);
-  // In an effect, so that the discard confirmation is disabled before the screen closes.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  useFormExit({ isDirty: form.isDirty, isFinished: isSuccess });
   if (!user) return null;
 
   return (
@@ -54,7 +45,7 @@ export function EditProfileScreen({ navigation }) {
       title={t('account:profile.title')}
       footer={
         <Button
-          label={t('account:profile.save')}
+          label={t('common:saveChanges')}
           isDisabled={!form.isDirty}
           isLoading={isPending}
           onPress={form.submitForm}

@@ -67,9 +67,9 @@ export function TripDetailScreen({ route, navigation }) {
             <>
               <TripDetails trip={trip}>
                 {isCustomer ? (
-                  <OtherPartyCard person={trip.driver} roleLabel={t('history:detail.driver')} />
+                  <OtherPartyCard person={trip.driver} roleLabel={t('trip:party.driver')} />
                 ) : (
-                  <OtherPartyCard person={trip.customer} roleLabel={t('history:detail.customer')} />
+                  <OtherPartyCard person={trip.customer} roleLabel={t('trip:party.customer')} />
                 )}
               </TripDetails>
               {supportNumber !== null && (

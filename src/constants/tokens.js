@@ -5,7 +5,6 @@ export const colors = {
     DEFAULT: '#2F70C7',
     dark: '#235495',
     deep: '#12305A',
-    light: '#5899FE',
     outline: '#C7DAF4',
     tint: '#E5EEFB',
     subtle: '#F1F6FD',
@@ -71,7 +70,7 @@ export const fontSizes = {
 
 export const MAX_FONT_SCALE = 1.3;
 
-export const radii = { none: 0, xs: 3, sm: 8, md: 14, field: 18, card: 20, sheet: 28, full: 9999 };
+export const radii = { xs: 3, sm: 8, md: 14, field: 18, card: 20, sheet: 28, full: 9999 };
 
 /** Pass one as `style`: Tailwind's shadow classes are far darker on the phone. */
 export const shadows = {

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { requestAccountDeletion, updateProfile } from '../services/accountService';
 import { showErrorToast } from '../services/errorService';
@@ -44,7 +44,7 @@ export function useDeletionRequest() {
   return useAccountAction({
     mutationFn: requestAccountDeletion,
     confirmation: {
-      icon: Trash,
+      icon: Trash2,
       title: t('account:deletion.title'),
       message: t('account:deletion.message'),
       confirmLabel: t('account:deletion.confirm'),

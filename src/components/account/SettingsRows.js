@@ -1,15 +1,13 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { useDeletionRequest, useRoleSwitch } from '../../hooks/useAccountActions';
 import { signOut } from '../../services/accountService';
 import { requestConfirmation } from '../../store/confirmationStore';
-import { getCurrentTrip } from '../../store/currentTripStore';
 import { clearSavedPhone } from '../../store/signInStore';
 import { showToast } from '../../store/toastStore';
-import { isTripActive } from '../../utils/tripStatus';
 import { ActionRow } from '../ui/ActionRow';
 import { ListRow } from '../ui/ListRow';
 
@@ -35,7 +33,7 @@ export function DeletionRow() {
     <ActionRow
       onPress={deletionRequest.startAction}
       isLoading={deletionRequest.isPending}
-      icon={Trash}
+      icon={Trash2}
       tone="danger"
       title={t('account:deletion.action')}
       subtitle={t('account:deletion.description')}
@@ -70,9 +68,7 @@ export function SignOutRow() {
     const isConfirmed = await requestConfirmation({
       icon: LogOut,
       title: t('account:signOut.title'),
-      message: isTripActive(getCurrentTrip())
-        ? t('account:signOut.activeTrip')
-        : t('account:signOut.message'),
+      message: t('account:signOut.message'),
       confirmLabel: t('account:signOut.confirm'),
     });
     if (isConfirmed) signOut();

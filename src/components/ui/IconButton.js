@@ -5,7 +5,6 @@ const VARIANTS = {
   outline: { className: 'border border-border bg-white', color: colors.foreground.DEFAULT },
   floating: { className: 'bg-white', color: colors.foreground.DEFAULT, shadow: shadows.floating },
   plain: { className: '', color: colors.foreground.secondary },
-  primary: { className: 'bg-primary', color: colors.white },
   success: { className: 'bg-success', color: colors.white },
   successOnColor: { className: 'bg-white', color: colors.success.DEFAULT },
   translucent: { className: 'bg-white/15', color: colors.white },

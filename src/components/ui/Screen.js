@@ -18,7 +18,7 @@ const BACKGROUNDS = {
  * `title`, the offline banner, and a `footer` that stays in view. `subheader` holds tabs or a
  * search field. The body is usually a ScreenContent or a PagedList.
  */
-export function Screen({ title, headerAction, subheader, footer, background = 'page', children }) {
+export function Screen({ title, subheader, footer, background = 'page', children }) {
   const insets = useSafeAreaInsets();
   const { body, header, isDark } = BACKGROUNDS[background];
 
@@ -32,7 +32,6 @@ export function Screen({ title, headerAction, subheader, footer, background = 'p
             <Heading numberOfLines={1} className="flex-1">
               {title}
             </Heading>
-            {headerAction}
           </View>
         )}
         {subheader}

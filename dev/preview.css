@@ -21,6 +21,11 @@
   scrollbar-width: none;
 }
 
+/* A browser scrolls `overflow: hidden` to reveal a child, which leaves a bottom sheet too high. */
+#phone [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 #phone svg {
   flex-shrink: 0;
 }

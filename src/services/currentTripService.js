@@ -1,6 +1,7 @@
 import { isTransientError } from '../api/apiError';
 import { socket } from '../api/socketClient';
 import { fetchActiveTrip, fetchTrip } from '../api/tripApi';
+import { useConnectionStore } from '../store/connectionStore';
 import {
   applyDriverLocation,
   applyTrip,
@@ -38,6 +39,15 @@ export async function refreshCurrentTrip() {
   else if (isTripActive(shownTrip)) await refreshEndedTrip(shownTrip.id);
 }
 
+function startTripRefresh() {
+  refreshCurrentTrip().catch((error) => logError('refreshCurrentTrip', error));
+}
+
+/** Some networks pass HTTP but block WebSockets. The socket's backoff paces these requests. */
+function handleConnectError() {
+  if (isTripActive(getCurrentTrip()) && useConnectionStore.getState().isOnline) startTripRefresh();
+}
+
 function getActiveTripStatus() {
   const trip = getCurrentTrip();
   return isTripActive(trip) ? trip.status : null;
@@ -56,7 +66,7 @@ export async function runTripCommand(sendCommand) {
   } catch (error) {
     // The reply was lost, but the socket has delivered the new status.
     if (isTransientError(error) && getActiveTripStatus() !== statusAtRequest) return;
-    refreshCurrentTrip().catch((refreshError) => logError('refreshCurrentTrip', refreshError));
+    startTripRefresh();
     throw error;
   }
 }
@@ -66,6 +76,7 @@ export function startCurrentTripService() {
   socket.on('trip:status', applyTrip);
   socket.on('trip:cancelled', applyTrip);
   socket.on('driver:location', applyDriverLocation);
+  socket.on('connect_error', handleConnectError);
   registerRefresh(refreshCurrentTrip);
   useCurrentTripStore.subscribe(({ trip }, { trip: previousTrip }) => {
     if (trip && !isTripActive(trip) && isTripActive(previousTrip)) {

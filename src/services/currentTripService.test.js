@@ -33,6 +33,15 @@ it('reads on reconnection a trip that completed while the socket was down', asyn
   expect(getCurrentTrip().status).toBe('completed');
 });
 
+it('follows the trip over HTTP while the socket cannot connect', async () => {
+  fakeApi.setResponse('GET /trips/trip-1', COMPLETED_TRIP);
+
+  fakeSocket.emit('connect_error', new Error('websocket error'));
+  await flushPromises();
+
+  expect(getCurrentTrip().status).toBe('completed');
+});
+
 it('removes on reconnection a trip that the server does not have', async () => {
   fakeApi.setError('GET /trips/trip-1', 'not_found');
 

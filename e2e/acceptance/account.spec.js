@@ -1,6 +1,12 @@
 import { createCustomer } from '../../server/test/support/userFixtures.js';
-import { getField, openSignIn, submitPhone } from '../support/accountActions.js';
-import { getButton, getFakeState, getVisibleText, openMenuItem } from '../support/actions.js';
+import { openSignIn, submitPhone } from '../support/accountActions.js';
+import {
+  getButton,
+  getFakeState,
+  getField,
+  getVisibleText,
+  openMenuItem,
+} from '../support/actions.js';
 import { expect, SUPPORT_NUMBER, test } from '../support/fixtures.js';
 
 test('check 12: Technical support opens WhatsApp with prefilled text', async ({

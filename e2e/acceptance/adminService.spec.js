@@ -1,7 +1,12 @@
 import { createTrip, orderTrip } from '../../server/test/support/tripFixtures.js';
 import { createAdmin, createCustomer } from '../../server/test/support/userFixtures.js';
-import { getField } from '../support/accountActions.js';
-import { getButton, getFakeState, getVisibleText, openMenuItem } from '../support/actions.js';
+import {
+  getButton,
+  getFakeState,
+  getField,
+  getVisibleText,
+  openMenuItem,
+} from '../support/actions.js';
 import { getRow, openAdminScreen } from '../support/adminActions.js';
 import { createPromotion } from '../support/adminData.js';
 import { expectCustomerTripStatus } from '../support/customerActions.js';

@@ -3,8 +3,7 @@ import {
   createCustomer,
   createDriver,
 } from '../../server/test/support/userFixtures.js';
-import { getField } from '../support/accountActions.js';
-import { getButton, getVisibleText } from '../support/actions.js';
+import { getButton, getField, getVisibleText } from '../support/actions.js';
 import { getRow, openAdminScreen } from '../support/adminActions.js';
 import { createDeletionRequest, createPendingDriver } from '../support/adminData.js';
 import { expectCustomerHome } from '../support/customerActions.js';

@@ -1,4 +1,5 @@
 import { createApiClient } from '../../server/test/support/apiClient.js';
+import { updateSettings } from '../../server/test/support/dispatchFixtures.js';
 import { createCustomer } from '../../server/test/support/userFixtures.js';
 import { getButton, getFakeState, getVisibleText, setFakeState } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
@@ -26,7 +27,7 @@ test.describe('in a desktop window', () => {
 
   test('the dev panel shows the latest sign-in code', async ({ server, openApp }) => {
     const page = await openApp();
-    await server.context.database.queryRows('UPDATE settings SET otp_enabled = true');
+    await updateSettings(server, { otp_enabled: true });
 
     await createApiClient(server).post('/auth/otp').send({ phone: '01012345678' }).expect(200);
 

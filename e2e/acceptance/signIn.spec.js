@@ -1,14 +1,13 @@
 import {
   AGREE_LABEL,
   enterWrongCode,
-  getField,
   getSentCode,
   openCodeEntry,
   openSignIn,
   skipResendInterval,
   submitPhone,
 } from '../support/accountActions.js';
-import { getButton, getVisibleText } from '../support/actions.js';
+import { getButton, getField, getVisibleText } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 
 test('check 1: sign-in is unreachable until the policy is accepted', async ({ openApp }) => {

@@ -1,20 +1,21 @@
+import { updateSettings } from '../../server/test/support/dispatchFixtures.js';
 import {
   createAdmin,
   createCustomer,
   createDriver,
 } from '../../server/test/support/userFixtures.js';
+import { AGREE_LABEL, openSignIn, submitPhone } from '../support/accountActions.js';
 import {
-  AGREE_LABEL,
+  failRequests,
+  getButton,
   getField,
-  openSignIn,
-  runSql,
-  submitPhone,
-} from '../support/accountActions.js';
-import { getButton, getVisibleText, openMenuItem } from '../support/actions.js';
-import { captureScreen } from '../support/captureScreen.js';
+  getVisibleText,
+  openMenuItem,
+  stallRequests,
+} from '../support/actions.js';
+import { captureScreen, captureWithText } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
-
-const LONGEST_NAME = 'عبد الرحمن محمد عبد الفتاح إبراهيم مصطفى الشرقاوي السكندري';
+import { LONGEST_NAME } from '../support/longestTexts.js';
 
 test('drawer and customer settings', async ({ server, openApp }) => {
   const { localPhone } = await createCustomer(server);
@@ -52,7 +53,7 @@ test('support', async ({ server, openApp }) => {
   await getButton(page, 'كلّم الدعم الفني').waitFor();
   await captureScreen(page, 'account-support');
 
-  await runSql(server, 'UPDATE settings SET support_number = NULL, contracting_number = NULL');
+  await updateSettings(server, { support_number: null, contracting_number: null });
   await page.reload();
   await openMenuItem(page, 'الدعم والتعاقدات');
   await getVisibleText(page, 'أرقام الدعم لسه مش متاحة').waitFor();
@@ -70,7 +71,7 @@ test('administrator settings', async ({ server, openApp }) => {
 });
 
 test('policy update and account type', async ({ server, openApp }) => {
-  await runSql(server, 'UPDATE settings SET policy_version = 2');
+  await updateSettings(server, { policy_version: 2 });
   const page = await openApp({ user: await createCustomer(server) });
   await getButton(page, AGREE_LABEL).waitFor();
   await captureScreen(page, 'auth-consent-update');
@@ -83,4 +84,19 @@ test('policy update and account type', async ({ server, openApp }) => {
   await getButton(page, 'حوّل لحساب كابتن').click();
   await getField(page, 'رقم اللوحة').waitFor();
   await captureScreen(page, 'auth-profile-driver');
+});
+
+test('restored session without a configuration', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createCustomer(server) });
+  await getButton(page, 'القائمة').waitFor();
+  await page.addInitScript(() => sessionStorage.removeItem('config'));
+
+  await stallRequests(page, '/config');
+  await page.reload();
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'account-launch-loading');
+
+  await failRequests(page, '/config');
+  await page.reload();
+  await captureWithText(page, 'مش قادرين نفتح تروسي', 'account-launch-error');
 });

@@ -1,18 +1,21 @@
+import { updateSettings } from '../../server/test/support/dispatchFixtures.js';
 import { createTrip } from '../../server/test/support/tripFixtures.js';
 import { createAdmin, createCustomer } from '../../server/test/support/userFixtures.js';
-import { getField } from '../support/accountActions.js';
-import { getButton, getVisibleText } from '../support/actions.js';
+import { getButton, getField, getVisibleText } from '../support/actions.js';
 import { getRow, getSheetButton, openAdminScreen } from '../support/adminActions.js';
-import { createPromotion, getCairoDate, LONGEST_NAME } from '../support/adminData.js';
+import { createPromotion, getCairoDate } from '../support/adminData.js';
 import { captureScreen } from '../support/captureScreen.js';
+import { runSql } from '../support/database.js';
 import { expect, test } from '../support/fixtures.js';
+import { LONGEST_NAME } from '../support/longestTexts.js';
 
 test('admin active trips', async ({ server, openApp }) => {
   await createTrip(server, 'started', {
     customer: await createCustomer(server, { name: LONGEST_NAME }),
   });
   const { trip, driver } = await createTrip(server, 'accepted', { loadNote: 'ثلاجة و3 كراتين' });
-  await server.context.database.queryRows(
+  await runSql(
+    server,
     "UPDATE driver_profiles SET last_seen_at = now() - interval '12 minutes' WHERE user_id = $1",
     [driver.id],
   );
@@ -35,7 +38,7 @@ test('admin active trips', async ({ server, openApp }) => {
 });
 
 test('admin settings form', async ({ server, openApp }) => {
-  await server.context.database.queryRows('UPDATE settings SET otp_enabled = true');
+  await updateSettings(server, { otp_enabled: true });
   const page = await openAdminScreen({ server, openApp }, 'الأسعار والإعدادات');
   await getField(page, 'فتح العداد').fill('١٢٫٥٥٥');
   await getField(page, 'نطاق البحث').fill('80');

@@ -10,10 +10,10 @@ import {
   createDeletionRequest,
   createPendingDriver,
   createPromotion,
-  LONGEST_NAME,
 } from '../support/adminData.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
+import { LONGEST_NAME } from '../support/longestTexts.js';
 
 test('admin driver review', async ({ server, openApp }) => {
   for (const name of ['سيد رمضان', LONGEST_NAME, 'حسن فتحي']) {

@@ -2,21 +2,21 @@ import { createCustomer } from '../../server/test/support/userFixtures.js';
 import {
   AGREE_LABEL,
   enterWrongCode,
-  getField,
   openCodeEntry,
   openSignIn,
-  runSql,
   skipResendInterval,
   submitPhone,
 } from '../support/accountActions.js';
 import {
   failRequests,
   getButton,
+  getField,
   getVisibleText,
   setFakeState,
   stallRequests,
 } from '../support/actions.js';
 import { captureScreen } from '../support/captureScreen.js';
+import { runSql } from '../support/database.js';
 import { test } from '../support/fixtures.js';
 
 test('consent and policy', async ({ openApp }) => {

@@ -17,11 +17,11 @@ import {
   createDriver,
 } from '../../server/test/support/userFixtures.js';
 import { getButton, setFakeState } from '../support/actions.js';
+import { captureWithText } from '../support/captureScreen.js';
 import { expectCustomerTripStatus } from '../support/customerActions.js';
-import { captureWithText, LONGEST_ADDRESS, LONGEST_NOTE } from '../support/customerScreenshots.js';
 import { test } from '../support/fixtures.js';
+import { LONGEST_ADDRESS, LONGEST_NAME, LONGEST_NOTE } from '../support/longestTexts.js';
 
-const LONGEST_NAME = 'عبد الرحمن محمد عبد المقصود السيد إبراهيم أبو العينين الشناوي'.slice(0, 60);
 const NEAREST_DRIVER_NAMES = ['محمود عبد الله', 'سيد رمضان', 'حسن فتحي'];
 const OTHER_DRIVER_NAMES = [
   LONGEST_NAME,

@@ -1,37 +1,26 @@
 import { setPositionAge } from '../../server/test/support/dispatchFixtures.js';
 import { createNearbyDriver, createTrip, PICKUP } from '../../server/test/support/tripFixtures.js';
 import { createDriver } from '../../server/test/support/userFixtures.js';
-import {
-  failRequests,
-  getButton,
-  getVisibleText,
-  setFakeState,
-  stallRequests,
-} from '../support/actions.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { failRequests, getButton, setFakeState, stallRequests } from '../support/actions.js';
+import { captureWithText } from '../support/captureScreen.js';
 import { getAvailableSwitch } from '../support/driverActions.js';
-import { expect, test } from '../support/fixtures.js';
-
-async function captureHome(page, expectedText, stateName) {
-  await expect(getVisibleText(page, expectedText)).toBeVisible();
-  await captureScreen(page, `driver-home-${stateName}`);
-}
+import { test } from '../support/fixtures.js';
 
 test('driver home on duty', async ({ server, openApp }) => {
   const { driver } = await createTrip(server, 'completed');
   const fakeStates = { location: { backgroundPermission: 'denied' } };
   const page = await openApp({ user: driver, fakeStates });
-  await captureHome(page, 'نسبة الالتزام', 'available');
+  await captureWithText(page, 'نسبة الالتزام', 'driver-home-available');
 
   await getButton(page, 'اسمح').click();
-  await captureHome(page, 'حتى والتطبيق مقفول', 'background-explanation');
+  await captureWithText(page, 'حتى والتطبيق مقفول', 'driver-home-background-explanation');
 
   await getButton(page, 'متابعة').click();
   await getAvailableSwitch(page).click();
-  await captureHome(page, 'أنت مش متاح', 'off');
+  await captureWithText(page, 'أنت مش متاح', 'driver-home-off');
 
   await setFakeState(page, 'network', { isOnline: false });
-  await captureHome(page, 'محتاج إنترنت', 'offline');
+  await captureWithText(page, 'محتاج إنترنت', 'driver-home-offline');
 });
 
 test('driver home on the first shift', async ({ server, openApp }) => {
@@ -42,18 +31,18 @@ test('driver home on the first shift', async ({ server, openApp }) => {
       notifications: { hasPermission: false, isBatteryOptimized: true, needsFullScreenGrant: true },
     },
   });
-  await captureHome(page, 'اسمح بالموقع علشان', 'location-denied');
+  await captureWithText(page, 'اسمح بالموقع علشان', 'driver-home-location-denied');
 
   await getButton(page, 'الكل (4)').click();
-  await captureHome(page, 'علشان مفيش طلب يفوتك', 'problem-list');
+  await captureWithText(page, 'علشان مفيش طلب يفوتك', 'driver-home-problem-list');
 
   await getButton(page, 'تمام').click();
   await getAvailableSwitch(page).click();
   await getButton(page, 'متابعة').click();
-  await captureHome(page, 'اسمح بالإشعارات', 'notification-explanation');
+  await captureWithText(page, 'اسمح بالإشعارات', 'driver-home-notification-explanation');
 
   await getButton(page, 'متابعة').click();
-  await captureHome(page, 'بنحدد موقعك', 'starting');
+  await captureWithText(page, 'بنحدد موقعك', 'driver-home-starting');
 });
 
 test('driver home with a mocked position', async ({ server, openApp }) => {
@@ -62,7 +51,7 @@ test('driver home with a mocked position', async ({ server, openApp }) => {
 
   await getAvailableSwitch(page).click();
 
-  await captureHome(page, 'موقعك مش حقيقي', 'location-mocked');
+  await captureWithText(page, 'موقعك مش حقيقي', 'driver-home-location-mocked');
 });
 
 test('driver home on a weak network', async ({ server, openApp }) => {
@@ -72,11 +61,11 @@ test('driver home on a weak network', async ({ server, openApp }) => {
 
   await stallRequests(page, '/drivers/me/stats');
   await page.reload();
-  await captureHome(page, 'الطلبات واقفة', 'unreachable-loading');
+  await captureWithText(page, 'الطلبات واقفة', 'driver-home-unreachable-loading');
 
   await failRequests(page, '/drivers/me/stats');
   await page.reload();
-  await captureHome(page, 'مش قادرين نحمّل أرقام النهارده', 'unreachable-error');
+  await captureWithText(page, 'مش قادرين نحمّل أرقام النهارده', 'driver-home-unreachable-error');
 });
 
 for (const [verification, expectedText] of [
@@ -87,6 +76,6 @@ for (const [verification, expectedText] of [
   test(`driver home with verification ${verification}`, async ({ server, openApp }) => {
     const page = await openApp({ user: await createDriver(server, { verification }) });
 
-    await captureHome(page, expectedText, `verification-${verification}`);
+    await captureWithText(page, expectedText, `driver-home-verification-${verification}`);
   });
 }

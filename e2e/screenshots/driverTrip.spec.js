@@ -7,31 +7,25 @@ import {
 } from '../../server/test/support/tripFixtures.js';
 import { createAdmin, createCustomer } from '../../server/test/support/userFixtures.js';
 import { getButton, getVisibleText, setFakeState } from '../support/actions.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureWithText } from '../support/captureScreen.js';
 import { openAvailableDriver } from '../support/driverActions.js';
 import { expect, test } from '../support/fixtures.js';
+import { LONGEST_NOTE } from '../support/longestTexts.js';
 
 const LOAD_NOTE = 'ثلاجة و3 كراتين، الدور الأرضي';
 const LONGEST_ORDER = {
   pickup: { ...PICKUP, address: 'مستشفى الجامعة الجديد للطوارئ والحوادث، شارع فوزي معاذ، سموحة' },
   dropoff: { lat: 31.3, lng: 30.09, address: 'الأكاديمية العربية للعلوم والنقل البحري، أبو قير' },
-  loadNote: 'دولاب كبير 3 ضلف وغسالة وبوتاجاز و6 كراتين، الدور الخامس من غير أسانسير. '
-    .repeat(3)
-    .slice(0, 200),
+  loadNote: LONGEST_NOTE,
 };
 const NEARBY_LOCATION = { position: createPointNearPickup(400) };
-
-async function captureState(page, expectedText, name) {
-  await expect(getVisibleText(page, expectedText)).toBeVisible();
-  await captureScreen(page, `driver-${name}`);
-}
 
 test('incoming order', async ({ server, openApp }) => {
   const { page } = await openAvailableDriver({ server, openApp });
 
   await orderTrip(await createCustomer(server), { loadNote: LOAD_NOTE });
 
-  await captureState(page, 'طلب جديد', 'order-single');
+  await captureWithText(page, 'طلب جديد', 'driver-order-single');
 });
 
 test('several incoming orders', async ({ server, openApp }) => {
@@ -40,22 +34,22 @@ test('several incoming orders', async ({ server, openApp }) => {
   await orderTrip(await createCustomer(server), LONGEST_ORDER);
   await orderTrip(await createCustomer(server));
 
-  await captureState(page, 'طلب 1 من 2', 'order-several-longest');
+  await captureWithText(page, 'طلب 1 من 2', 'driver-order-several-longest');
 });
 
 test('driver trip from acceptance to cash', async ({ server, openApp }) => {
   const { driver } = await createTrip(server, 'accepted', { loadNote: LOAD_NOTE });
   const page = await openApp({ user: driver, fakeStates: { location: NEARBY_LOCATION } });
-  await captureState(page, 'روح للعميل · 400 متر', 'trip-accepted');
+  await captureWithText(page, 'روح للعميل · 400 متر', 'driver-trip-accepted');
 
   await getButton(page, 'ابدأ المشوار').click();
-  await captureState(page, 'روح لمكان الوصول', 'trip-started');
+  await captureWithText(page, 'روح لمكان الوصول', 'driver-trip-started');
 
   await getButton(page, 'إنهاء المشوار').click();
-  await captureState(page, 'وصلت وخلّصت المشوار؟', 'trip-confirmation');
+  await captureWithText(page, 'وصلت وخلّصت المشوار؟', 'driver-trip-confirmation');
 
   await getButton(page, 'أيوه، المشوار خلص').click();
-  await captureState(page, 'استلم من العميل كاش', 'trip-completed');
+  await captureWithText(page, 'استلم من العميل كاش', 'driver-trip-completed');
 });
 
 test('driver trip with a problem', async ({ server, openApp }) => {
@@ -63,15 +57,15 @@ test('driver trip with a problem', async ({ server, openApp }) => {
   const page = await openApp({ user: driver, fakeStates: { location: NEARBY_LOCATION } });
 
   await getButton(page, 'فيه مشكلة في المشوار؟').click();
-  await captureState(page, 'كلّم الدعم الفني', 'trip-problem');
+  await captureWithText(page, 'كلّم الدعم الفني', 'driver-trip-problem');
 
   await getVisibleText(page, 'إلغاء المشوار').click();
   await page.getByRole('radio', { name: 'العميل مش موجود' }).click();
-  await captureState(page, 'إيه سبب الإلغاء؟', 'trip-cancel-reason');
+  await captureWithText(page, 'إيه سبب الإلغاء؟', 'driver-trip-cancel-reason');
 
   const { api } = await createAdmin(server);
   await api.post(`/admin/trips/${trip.id}/cancel`).send({ reason: 'بطلب من العميل' }).expect(200);
-  await captureState(page, 'الإدارة لغت المشوار', 'trip-cancelled-by-admin');
+  await captureWithText(page, 'الإدارة لغت المشوار', 'driver-trip-cancelled-by-admin');
 });
 
 test('driver trip with the longest texts and no signal', async ({ server, openApp }) => {
@@ -82,9 +76,9 @@ test('driver trip with the longest texts and no signal', async ({ server, openAp
 
   await setFakeState(page, 'location', { isEnabled: false });
   await setFakeState(page, 'network', { isOnline: false });
-  await captureState(page, 'الموقع مقفول', 'trip-longest-offline');
+  await captureWithText(page, 'الموقع مقفول', 'driver-trip-longest-offline');
 
   await setFakeState(page, 'network', { isOnline: true });
   await setPositionAge(server, driver, 31 * 60);
-  await captureState(page, 'المشوار اتلغى تلقائي', 'trip-cancelled-by-expiry');
+  await captureWithText(page, 'المشوار اتلغى تلقائي', 'driver-trip-cancelled-by-expiry');
 });

@@ -12,7 +12,8 @@ import {
   setFakeState,
   stallRequests,
 } from '../support/actions.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWithText } from '../support/captureScreen.js';
+import { runSql } from '../support/database.js';
 import { expect, test } from '../support/fixtures.js';
 
 const TRIP_AGES_IN_DAYS = [6, 5, 5, 4, 3, 3, 2, 2, 2, 1, 0, 0];
@@ -27,7 +28,8 @@ async function createHistory(server) {
   for (const ageInDays of TRIP_AGES_IN_DAYS) {
     const loadNote = 'ثلاجة و3 كراتين، الدور الأرضي';
     const { trip } = await createTrip(server, 'completed', { customer, driver, loadNote });
-    await server.context.database.queryRows(
+    await runSql(
+      server,
       `UPDATE trips SET created_at = created_at - make_interval(days => $2),
          completed_at = completed_at - make_interval(days => $2)
        WHERE id = $1`,
@@ -37,14 +39,10 @@ async function createHistory(server) {
   return { customer, driver };
 }
 
-async function captureWithText(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('customer history, trip detail and promotions', async ({ server, openApp }) => {
   const { customer } = await createHistory(server);
-  await server.context.database.queryRows(
+  await runSql(
+    server,
     `INSERT INTO promotions (audience, title, body, valid_from, valid_to)
      VALUES ('customer', $1, $2, current_date - 2, current_date + 12)`,
     [

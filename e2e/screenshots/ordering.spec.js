@@ -2,15 +2,15 @@ import { updateSettings } from '../../server/test/support/dispatchFixtures.js';
 import { orderTrip, sendTripCommand } from '../../server/test/support/tripFixtures.js';
 import { createCustomer } from '../../server/test/support/userFixtures.js';
 import { failRequests, getButton, setFakeState, stallRequests } from '../support/actions.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWithText } from '../support/captureScreen.js';
 import {
   chooseDestination,
   getLoadNoteField,
   getSearchField,
   getStopButton,
 } from '../support/customerActions.js';
-import { captureWithText, LONGEST_ADDRESS, LONGEST_NOTE } from '../support/customerScreenshots.js';
 import { test } from '../support/fixtures.js';
+import { LONGEST_ADDRESS, LONGEST_NOTE } from '../support/longestTexts.js';
 
 const ZAHRAN_MALL = { lat: 31.2098, lng: 29.9472 };
 const CAIRO = { lat: 30.0444, lng: 31.2357 };

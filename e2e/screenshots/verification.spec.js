@@ -1,12 +1,9 @@
 import { createDriver } from '../../server/test/support/userFixtures.js';
-import {
-  grantCameraInSystemSettings,
-  openVerification,
-  runSql,
-} from '../support/accountActions.js';
+import { grantCameraInSystemSettings, openVerification } from '../support/accountActions.js';
 import { getButton, getVisibleText, setFakeState } from '../support/actions.js';
 import { captureScreen } from '../support/captureScreen.js';
-import { test } from '../support/fixtures.js';
+import { runSql } from '../support/database.js';
+import { expect, test } from '../support/fixtures.js';
 
 async function captureCameraScreens(page, buttonLabel, name) {
   await getButton(page, buttonLabel).click();
@@ -33,6 +30,7 @@ test('capture and upload', async ({ server, openApp }) => {
   await getButton(page, 'ابعت للمراجعة').click();
   await captureScreen(page, 'verification-form-uploading');
 
+  await expect.poll(() => heldUploads.length).toBe(1);
   await heldUploads[0].abort();
   await getVisibleText(page, 'الصور موصلتش').waitFor();
   await captureScreen(page, 'verification-form-upload-failed');

@@ -1,11 +1,9 @@
-import { getButton, openMenuItem, setFakeState } from './actions.js';
+import { updateSettings } from '../../server/test/support/dispatchFixtures.js';
+import { getButton, getField, openMenuItem, setFakeState } from './actions.js';
+import { runSql } from './database.js';
 
-export const NEW_PHONE = '01012345678';
+const NEW_PHONE = '01012345678';
 export const AGREE_LABEL = 'أوافق على سياسة الخصوصية';
-
-export function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 /** Opens a fresh install and accepts the policy. */
 export async function openSignIn(openApp) {
@@ -19,13 +17,9 @@ export async function submitPhone(page, phone = NEW_PHONE) {
   await getButton(page, 'متابعة').click();
 }
 
-export function runSql(server, statement) {
-  return server.context.database.queryRows(statement);
-}
-
 /** Switches verification on and signs in as far as Code entry. */
 export async function openCodeEntry(server, openApp) {
-  await runSql(server, 'UPDATE settings SET otp_enabled = true');
+  await updateSettings(server, { otp_enabled: true });
   const page = await openSignIn(openApp);
   await submitPhone(page);
   await getField(page, 'كود التأكيد').waitFor();

@@ -2,6 +2,10 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getField(page, name) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
 /** Matches text on the top screen only: the screens under it stay in the document, hidden. */
 export function getVisibleText(page, text) {
   return page.getByText(text).filter({ visible: true });

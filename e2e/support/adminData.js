@@ -1,8 +1,7 @@
 import sharp from 'sharp';
 import { createCustomer, createDriver } from '../../server/test/support/userFixtures.js';
 import { uploadDocuments } from '../../server/test/verification/documentFixtures.js';
-
-export const LONGEST_NAME = 'عبد الرحمن محمد عبد الفتاح السيد إبراهيم الدسوقي أبو العينين';
+import { runSql } from './database.js';
 
 const PORTRAIT = `
   <rect width="600" height="800" fill="#C7DAF4"/>
@@ -34,7 +33,8 @@ export async function createPendingDriver(server, fields) {
 export async function createDeletionRequest(server, { name, ageDays = 0 } = {}) {
   const customer = await createCustomer(server, { name });
   await customer.api.post('/me/deletion-request').expect(204);
-  await server.context.database.queryRows(
+  await runSql(
+    server,
     'UPDATE users SET deletion_requested_at = now() - make_interval(days => $2) WHERE id = $1',
     [customer.id, ageDays],
   );

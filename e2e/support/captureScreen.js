@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { getVisibleText } from './actions.js';
 
 // The default size is last, so the test continues at that size.
 const VARIANTS = [
@@ -38,4 +39,10 @@ export async function captureScreen(page, name) {
     await mkdir(`screenshots/${variantName}`, { recursive: true });
     await writeFile(`screenshots/${variantName}/${name}.png`, await captureStableFrame(page));
   }
+}
+
+/** Captures the screen as `name` once it shows `text`. */
+export async function captureWithText(page, text, name) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
 }

@@ -8,7 +8,7 @@ import { PICKUP } from '../../server/test/support/tripFixtures.js';
 export { expect };
 
 export const SUPPORT_NUMBER = '+201000000100';
-export const CONTRACTING_NUMBER = '+201000000200';
+const CONTRACTING_NUMBER = '+201000000200';
 
 const PREVIEW_BUILD_DIRECTORY = fileURLToPath(new URL('../../dev/dist', import.meta.url));
 const SAFE_AREA_INSETS = { top: 32, bottom: 12 };

@@ -1,0 +1,3 @@
+export function runSql(server, statement, values) {
+  return server.context.database.queryRows(statement, values);
+}

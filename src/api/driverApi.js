@@ -1,6 +1,6 @@
 import { httpClient } from './httpClient';
 
-/** @import { TripOfferList, User } from './schema' */
+/** @import { DriverStats, TripOfferList, User } from './schema' */
 
 /** @type {(request: { available: boolean, lat?: number, lng?: number }) => Promise<User>} */
 export const updateAvailability = (request) => httpClient.put('/drivers/me/availability', request);
@@ -11,3 +11,6 @@ export const reportLocation = ({ lat, lng, heading }) =>
 
 /** @returns {Promise<TripOfferList>} */
 export const fetchTripOffers = () => httpClient.get('/drivers/me/trip-offers');
+
+/** @returns {Promise<DriverStats>} */
+export const fetchDriverStats = () => httpClient.get('/drivers/me/stats');

@@ -4,7 +4,7 @@ import {
   refreshAutomaticPickup,
   reportLocationProblem,
   shouldRefreshOnForeground,
-} from '../services/pickupLocationService';
+} from '../services/customer/pickupLocationService';
 import { useIsLocating } from '../store/customerLocationStore';
 import { discardStaleDraft } from '../store/orderDraftStore';
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchDriverStats } from '../api/historyApi';
+import { fetchDriverStats } from '../api/driverApi';
 import { TRIPS_QUERY_KEY } from '../services/currentTripService';
 
 export function useDriverStats() {

@@ -2,7 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createPromotion, deletePromotion, updatePromotion } from '../api/adminApi';
-import { getDefaultPromotionPeriod } from '../services/adminTimeService';
+import { getDefaultPromotionPeriod } from '../services/admin/adminTimeService';
 import { useAdminCommand } from './useAdminCommand';
 import { useFormExit } from './useFormExit';
 

@@ -5,7 +5,7 @@ import {
   convertToFormValues,
   getSettingsChanges,
   saveSettings,
-} from '../services/adminSettingsService';
+} from '../services/admin/adminSettingsService';
 import { requestConfirmation } from '../store/confirmationStore';
 import { showToast } from '../store/toastStore';
 import { useAdminCommand } from './useAdminCommand';

@@ -7,7 +7,7 @@ import { OrderEndedScreen } from '../screens/customer/OrderEndedScreen';
 import { PinPickerScreen } from '../screens/customer/PinPickerScreen';
 import { PlaceSearchScreen } from '../screens/customer/PlaceSearchScreen';
 import { WaitingScreen } from '../screens/customer/WaitingScreen';
-import { dismissCancelledOrder } from '../services/orderService';
+import { dismissCancelledOrder } from '../services/customer/orderService';
 import { useConfigStore } from '../store/configStore';
 import { useCurrentTrip } from '../store/currentTripStore';
 import { accountScreens } from './accountScreens';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getPromotionStatus } from '../../services/adminTimeService';
+import { getPromotionStatus } from '../../services/admin/adminTimeService';
 import { joinDetails } from '../../utils/formatters';
 import { PromotionCard } from '../promotion/PromotionCard';
 import { Badge } from '../ui/Badge';

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors, radii } from '../../constants/tokens';
-import { getToday } from '../../services/adminTimeService';
+import { getToday } from '../../services/admin/adminTimeService';
 import { addToIsoDate, getMonthWeeks, WEEKDAY_INDEXES } from '../../utils/calendar';
 import { formatWeekdayAndDate } from '../../utils/dates';
 import { IconButton } from '../ui/IconButton';

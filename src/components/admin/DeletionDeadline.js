@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '../../constants/tokens';
-import { DELETION_PERIOD_DAYS, getDeletionDaysLeft } from '../../services/adminTimeService';
+import { DELETION_PERIOD_DAYS, getDeletionDaysLeft } from '../../services/admin/adminTimeService';
 import { formatDate } from '../../utils/dates';
 import { Badge } from '../ui/Badge';
 import { SecondaryText } from '../ui/Text';

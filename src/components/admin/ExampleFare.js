@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { colors } from '../../constants/tokens';
 import { useExampleFareQuery } from '../../hooks/useAdminQueries';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { getNumberError } from '../../services/adminSettingsService';
+import { getNumberError } from '../../services/admin/adminSettingsService';
 import { parseDecimal } from '../../utils/decimals';
 import { formatKilometers } from '../../utils/formatters';
 import { Money } from '../ui/Money';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/tokens';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
-import { getToday } from '../../services/adminTimeService';
+import { getToday } from '../../services/admin/adminTimeService';
 import { formatWeekdayAndDate } from '../../utils/dates';
 import { Gradient } from '../ui/Gradient';
 import { IconButton } from '../ui/IconButton';

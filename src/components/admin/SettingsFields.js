@@ -3,7 +3,7 @@ import {
   DECIMAL_COUNT_BY_FIELD,
   getNumberError,
   getPhoneError,
-} from '../../services/adminSettingsService';
+} from '../../services/admin/adminSettingsService';
 import { SecondaryText } from '../ui/Text';
 import { FormTextField } from '../ui/TextField';
 

@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isLocationStale } from '../../services/adminTimeService';
+import { isLocationStale } from '../../services/admin/adminTimeService';
 import { formatDayAndTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/formatters';
 import { CallButton } from '../trip/CallButton';

@@ -1,7 +1,7 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
 import { getDevice } from '../../services/deviceService';
-import { movePickupToCurrentLocation } from '../../services/pickupLocationService';
+import { movePickupToCurrentLocation } from '../../services/customer/pickupLocationService';
 import { useLocationProblem } from '../../store/customerLocationStore';
 import { useDraftStop } from '../../store/orderDraftStore';
 import { Notice } from '../ui/Notice';

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { orderTrip } from '../../services/orderService';
+import { orderTrip } from '../../services/customer/orderService';
 import { useIsOnline } from '../../store/connectionStore';
 import { Button } from '../ui/Button';
 

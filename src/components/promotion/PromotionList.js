@@ -1,6 +1,6 @@
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useTranslation } from 'react-i18next';
-import { fetchPromotions } from '../../api/historyApi';
+import { fetchPromotions } from '../../api/promotionApi';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';

@@ -12,7 +12,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { useAutomaticPickup } from '../../hooks/useAutomaticPickup';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useTripEstimate } from '../../hooks/useTripEstimate';
-import { movePickupToCurrentLocation } from '../../services/pickupLocationService';
+import { movePickupToCurrentLocation } from '../../services/customer/pickupLocationService';
 import { useLocationProblem } from '../../store/customerLocationStore';
 import { clearDropoff, useDraftStop } from '../../store/orderDraftStore';
 

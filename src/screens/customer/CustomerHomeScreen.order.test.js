@@ -20,7 +20,7 @@ import {
 } from '../../../test/renderApp';
 import { testDevice } from '../../../test/testDevice';
 import { holdResponse } from '../../../test/testServices';
-import { refreshAutomaticPickup } from '../../services/pickupLocationService';
+import { refreshAutomaticPickup } from '../../services/customer/pickupLocationService';
 import { getOrderDraft } from '../../store/orderDraftStore';
 
 const ORDER_NOW = 'اطلب الآن';

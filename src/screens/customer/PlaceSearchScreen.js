@@ -16,7 +16,7 @@ import { SearchField } from '../../components/ui/SearchField';
 import { Text } from '../../components/ui/Text';
 import { colors } from '../../constants/tokens';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { movePickupToCurrentLocation } from '../../services/pickupLocationService';
+import { movePickupToCurrentLocation } from '../../services/customer/pickupLocationService';
 import { setDraftStop } from '../../store/orderDraftStore';
 
 /** Sets the draft's stop named by the route's `kind`: `pickup` or `dropoff`. */

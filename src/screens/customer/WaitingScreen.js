@@ -8,7 +8,7 @@ import { OrderSummaryRow } from '../../components/customer/OrderSummaryRow';
 import { WaitingFrame } from '../../components/customer/WaitingFrame';
 import { Button } from '../../components/ui/Button';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
-import { cancelOrder } from '../../services/orderService';
+import { cancelOrder } from '../../services/customer/orderService';
 import { hideToast } from '../../store/toastStore';
 
 export function WaitingScreen({ trip }) {

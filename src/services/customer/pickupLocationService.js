@@ -1,10 +1,10 @@
-import { i18n } from '../i18n';
-import { useConfigStore } from '../store/configStore';
-import { useCustomerLocationStore } from '../store/customerLocationStore';
-import { getOrderDraft, setAutomaticPickup } from '../store/orderDraftStore';
-import { showToast } from '../store/toastStore';
-import { logError } from '../utils/logError';
-import { getDevice } from './deviceService';
+import { i18n } from '../../i18n';
+import { useConfigStore } from '../../store/configStore';
+import { useCustomerLocationStore } from '../../store/customerLocationStore';
+import { getOrderDraft, setAutomaticPickup } from '../../store/orderDraftStore';
+import { showToast } from '../../store/toastStore';
+import { logError } from '../../utils/logError';
+import { getDevice } from '../deviceService';
 
 // About 20 m. A smaller change is GPS noise, and would only reload the address and the fare.
 const MIN_PICKUP_CHANGE_DEGREES = 0.0002;

@@ -1,6 +1,6 @@
-import { getRemainingMs, getServerTime } from '../api/serverClock';
-import { MAX_POSITION_AGE_MS } from '../constants/dispatch';
-import { addToIsoDate, formatIsoDate } from '../utils/calendar';
+import { getRemainingMs, getServerTime } from '../../api/serverClock';
+import { MAX_POSITION_AGE_MS } from '../../constants/dispatch';
+import { addToIsoDate, formatIsoDate } from '../../utils/calendar';
 
 export const DELETION_PERIOD_DAYS = 30;
 

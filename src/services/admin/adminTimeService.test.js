@@ -1,4 +1,4 @@
-import { synchronizeServerClock } from '../api/serverClock';
+import { synchronizeServerClock } from '../../api/serverClock';
 import {
   getDefaultPromotionPeriod,
   getDeletionDaysLeft,

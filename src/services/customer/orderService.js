@@ -1,12 +1,12 @@
 import Banknote from 'lucide-react-native/icons/banknote';
-import { cancelTrip, createTrip, fetchTrip } from '../api/tripApi';
-import { i18n } from '../i18n';
-import { requestConfirmation } from '../store/confirmationStore';
-import { dismissEndedTrip } from '../store/currentTripStore';
-import { showToast } from '../store/toastStore';
-import { formatMoney } from '../utils/formatters';
-import { isTripActive } from '../utils/tripStatus';
-import { runTripCommand } from './currentTripService';
+import { cancelTrip, createTrip, fetchTrip } from '../../api/tripApi';
+import { i18n } from '../../i18n';
+import { requestConfirmation } from '../../store/confirmationStore';
+import { dismissEndedTrip } from '../../store/currentTripStore';
+import { showToast } from '../../store/toastStore';
+import { formatMoney } from '../../utils/formatters';
+import { isTripActive } from '../../utils/tripStatus';
+import { runTripCommand } from '../currentTripService';
 
 async function createOrFetchActiveTrip(request) {
   try {
@@ -32,7 +32,7 @@ function confirmChangedFare(previousFareEgp, fareEgp) {
  * Orders a trip and shows it. When the server's fare differs from `expectedFareEgp`, this calls
  * `onFareChange`, and orders at the new fare only after the customer confirms it.
  *
- * @param {import('../api/schema').TripRequest} request
+ * @param {import('../../api/schema').TripRequest} request
  * @param {(fareEgp: number) => void} onFareChange
  */
 export async function orderTrip(request, onFareChange) {

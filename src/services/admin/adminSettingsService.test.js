@@ -1,5 +1,5 @@
-import { buildSettings } from '../../test/adminFixtures';
-import constraints from '../api/constraints.json';
+import { buildSettings } from '../../../test/adminFixtures';
+import constraints from '../../api/constraints.json';
 import {
   convertToFormValues,
   getNumberError,

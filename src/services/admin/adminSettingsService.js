@@ -1,13 +1,13 @@
-import { updateSettings } from '../api/adminApi';
-import constraints from '../api/constraints.json';
-import { isValidLocalPhone } from '../api/validators';
-import { i18n } from '../i18n';
-import { parseDecimal } from '../utils/decimals';
-import { logError } from '../utils/logError';
-import { convertToLocalPhone } from '../utils/phone';
-import { refreshConfig } from './sessionService';
+import { updateSettings } from '../../api/adminApi';
+import constraints from '../../api/constraints.json';
+import { isValidLocalPhone } from '../../api/validators';
+import { i18n } from '../../i18n';
+import { parseDecimal } from '../../utils/decimals';
+import { logError } from '../../utils/logError';
+import { convertToLocalPhone } from '../../utils/phone';
+import { refreshConfig } from '../sessionService';
 
-/** @import { Settings, SettingsUpdate } from '../api/schema' */
+/** @import { Settings, SettingsUpdate } from '../../api/schema' */
 
 /** The numeric settings, with the number of decimals that each allows. */
 export const DECIMAL_COUNT_BY_FIELD = {

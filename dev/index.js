@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { useWindowDimensions, View } from 'react-native';
+import { fetchConfig } from '../src/api/accountApi';
 import { App } from '../src/App';
 import { registerBackgroundHandlers } from '../src/services/backgroundHandlers';
-import { fetchConfig } from '../src/api/accountApi';
 import { logError } from '../src/utils/logError';
 import { previewDevice } from './device/previewDevice';
 import { DevPanel } from './panel/DevPanel';

@@ -31,7 +31,7 @@ function useMapData() {
   const [failureCount, setFailureCount] = useState(0);
 
   useEffect(() => {
-    async function load() {
+    async function loadMap() {
       try {
         await loadLabelFonts();
         setMapData(await loadMapData());
@@ -40,7 +40,7 @@ function useMapData() {
         setFailureCount(failureCount + 1);
       }
     }
-    const timerId = setTimeout(load, failureCount > 0 ? RETRY_DELAY_MS : 0);
+    const timerId = setTimeout(loadMap, failureCount > 0 ? RETRY_DELAY_MS : 0);
     return () => clearTimeout(timerId);
   }, [failureCount]);
 

@@ -52,7 +52,7 @@ function setLocationPermission(location, isGranted) {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
-/** Shows what the fakes recorded and changes their state. It is no part of the app. */
+/** Shows what the fakes recorded and changes their state. It is not part of the app. */
 export function DevPanel({ device }) {
   return (
     <aside className="panel" aria-label="Dev panel" dir="ltr" lang="en">

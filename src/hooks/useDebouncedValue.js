@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DEBOUNCE_DELAY_MS = 250;
+export const DEBOUNCE_DELAY_MS = 250;
 
 /** Returns `value` once it has stopped changing, so that typing sends one search, not many. */
 export function useDebouncedValue(value) {

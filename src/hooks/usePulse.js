@@ -3,7 +3,7 @@ import { cancelAnimation, useSharedValue, withRepeat, withTiming } from 'react-n
 
 const HALF_PERIOD_MS = 900;
 
-/** Returns a shared value that swings between 0 and 1. Reanimated stops it under reduced motion. */
+/** Returns a shared value that oscillates between 0 and 1. Reanimated stops it under reduced motion. */
 export function usePulse() {
   const pulse = useSharedValue(0);
 

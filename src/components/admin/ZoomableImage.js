@@ -13,8 +13,8 @@ const ROTATION_STEP_DEGREES = 90;
 
 /** Fits the image into `viewport` after turning it by a multiple of 90 degrees. */
 function RotatedImage({ uri, label, viewport, rotationDegrees }) {
-  const isSideways = rotationDegrees % 180 !== 0;
-  const size = isSideways ? { width: viewport.height, height: viewport.width } : viewport;
+  const areAxesSwapped = rotationDegrees % 180 !== 0;
+  const size = areAxesSwapped ? { width: viewport.height, height: viewport.width } : viewport;
   return (
     <View className="items-center justify-center" style={viewport}>
       <Image

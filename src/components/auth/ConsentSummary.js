@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '../ui/ListRow';
 
-const ICONS_BY_TOPIC = { location: MapPin, phone: Phone, deletion: ShieldCheck };
+const ICON_BY_TOPIC = { location: MapPin, phone: Phone, deletion: ShieldCheck };
 
 export function ConsentSummary() {
   const { t } = useTranslation();
   return (
     <View className="-mt-2">
-      {Object.entries(ICONS_BY_TOPIC).map(([topic, icon]) => (
+      {Object.entries(ICON_BY_TOPIC).map(([topic, icon]) => (
         <ListRow
           key={topic}
           icon={icon}

@@ -12,13 +12,13 @@ import { DriverEta } from './DriverEta';
 function StatusHeader({ trip }) {
   const { t } = useTranslation();
   const nextStop = trip.status === 'started' ? trip.dropoff : trip.pickup;
-  const place = splitAddress(nextStop.address).title;
+  const placeName = splitAddress(nextStop.address).title;
   return (
     <View className="flex-row items-center gap-3">
       <View aria-live="polite" className="flex-1">
         <Heading size={20}>{t(`customer:trip.title.${trip.status}`)}</Heading>
         <SecondaryText numberOfLines={1}>
-          {t(`customer:trip.subtitle.${trip.status}`, { place })}
+          {t(`customer:trip.subtitle.${trip.status}`, { placeName })}
         </SecondaryText>
       </View>
       <DriverEta />

@@ -116,25 +116,37 @@ describe('the estimate', () => {
     expect(getSentOrders()).toMatchObject([{ dropoff: OTHER_POINT, expectedFareEgp: 40 }]);
   });
 
-  it('labels and dashes a straight-line route', async () => {
-    fakeApi.setResponse('GET /route', buildRoute({ distanceSource: 'straight_line' }));
+  describe('of a straight-line route', () => {
+    beforeEach(() => {
+      fakeApi.setResponse('GET /route', buildRoute({ distanceSource: 'straight_line' }));
+      return fireMapEvent('pinMove', 'dropoff', OTHER_POINT);
+    });
 
-    await fireMapEvent('pinMove', 'dropoff', OTHER_POINT);
+    it('is labelled as approximate', () => {
+      expect(screen.getByText(/المسافة تقريبية/)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(/المسافة تقريبية/)).toBeOnTheScreen();
-    expect(getMap().props.route.isApproximate).toBe(true);
+    it('is drawn dashed', () => {
+      expect(getMap().props.route.isApproximate).toBe(true);
+    });
   });
 
-  it.each([
+  describe.each([
     ['same_location', /في نفس المكان/],
     ['outside_service_area', /برّه منطقة الخدمة/],
-  ])('explains the refusal %s and disables ordering', async (code, expectedMessage) => {
-    fakeApi.setError('GET /route', code);
+  ])('refused with %s', (code, expectedMessage) => {
+    beforeEach(() => {
+      fakeApi.setError('GET /route', code);
+      return fireMapEvent('pinMove', 'dropoff', OTHER_POINT);
+    });
 
-    await fireMapEvent('pinMove', 'dropoff', OTHER_POINT);
+    it('shows the cause', () => {
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(getOrderButton()).toBeDisabled();
+    it('cannot be ordered', () => {
+      expect(getOrderButton()).toBeDisabled();
+    });
   });
 
   it('makes no request while idle', async () => {

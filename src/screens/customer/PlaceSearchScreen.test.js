@@ -5,17 +5,16 @@ import { setMapResponses, STATION } from '../../../test/fakeMapApi';
 import { advanceTime, applyChange, pressButton } from '../../../test/renderApp';
 import { EMPTY_LIST, holdResponse } from '../../../test/testServices';
 import { colors } from '../../constants/tokens';
+import { DEBOUNCE_DELAY_MS } from '../../hooks/useDebouncedValue';
 import { getOrderDraft } from '../../store/orderDraftStore';
-
-const TYPING_PAUSE_MS = 300;
 
 function typeText(text) {
   fireEvent.changeText(screen.getByPlaceholderText('على فين؟'), text);
 }
 
-function searchFor(text) {
+function submitSearch(text) {
   typeText(text);
-  return advanceTime(TYPING_PAUSE_MS);
+  return advanceTime(DEBOUNCE_DELAY_MS);
 }
 
 setUpOrdering();
@@ -28,13 +27,13 @@ beforeEach(async () => {
 it('sends one search for a burst of typing', async () => {
   typeText('م');
   typeText('مح');
-  await searchFor('محطه');
+  await submitSearch('محطه');
 
   expect(fakeApi.getRequests('GET /places')).toMatchObject([{ params: { q: 'محطه' } }]);
 });
 
 it('highlights the matched word within the whole name', async () => {
-  await searchFor('محطه');
+  await submitSearch('محطه');
 
   expect(screen.getByText(STATION.name)).toHaveStyle({ color: colors.foreground.DEFAULT });
   expect(screen.getByText('محطة')).toHaveStyle({ color: colors.primary.DEFAULT });
@@ -42,9 +41,9 @@ it('highlights the matched word within the whole name', async () => {
 
 it('drops a late reply to an earlier search', async () => {
   const sendLateReply = holdResponse('GET /places');
-  await searchFor('سوق');
+  await submitSearch('سوق');
   setMapResponses();
-  await searchFor('محطه');
+  await submitSearch('محطه');
 
   await applyChange(() => sendLateReply(EMPTY_LIST));
 
@@ -52,7 +51,7 @@ it('drops a late reply to an earlier search', async () => {
 });
 
 it('sets the drop-off to the chosen place with its district', async () => {
-  await searchFor('محطه');
+  await submitSearch('محطه');
 
   await pressButton(/ميدان محطة مصر/);
 
@@ -66,16 +65,16 @@ it('sets the drop-off to the chosen place with its district', async () => {
 it('says when nothing matches', async () => {
   fakeApi.setResponse('GET /places', EMPTY_LIST);
 
-  await searchFor('ظظظ');
+  await submitSearch('ظظظ');
 
   expect(screen.getByText('مش لاقيين المكان ده')).toBeOnTheScreen();
 });
 
 it('replaces earlier results with the error of a failed search', async () => {
-  await searchFor('محطه');
+  await submitSearch('محطه');
   fakeApi.setError('GET /places', 'network_error');
 
-  await searchFor('سوق');
+  await submitSearch('سوق');
 
   expect(screen.getByText('مش قادرين نجيب النتايج')).toBeOnTheScreen();
   expect(screen.queryByText(STATION.name)).toBeNull();

@@ -19,7 +19,7 @@ import { useToastStore } from '../../store/toastStore';
 import { startAvailability, stopAvailability } from './availabilityService';
 import { fixDeviceProblem } from './deviceProblemService';
 
-const { location, notifications } = testDevice;
+const { location, notifications, links } = testDevice;
 const MOCKED_POSITION = { ...buildPosition(), isMocked: true };
 
 setUpDriverShift();

@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { ErrorState } from '../../components/ui/ErrorState';
+import { Illustration } from '../../components/ui/Illustration';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenContent } from '../../components/ui/ScreenContent';
-import { SkeletonList } from '../../components/ui/Skeleton';
+import { colors } from '../../constants/tokens';
 import { refreshConfig } from '../../services/sessionService';
 
 /** Shown to a session that has no stored configuration, as after a reinstall on iOS. */
@@ -13,11 +15,18 @@ export function ConfigLoadingScreen() {
 
   return (
     <Screen background="white">
-      <ScreenContent className="justify-end p-5">
+      <ScreenContent className="justify-center gap-6">
         {error ? (
           <ErrorState title={t('common:launchFailed')} error={error} onRetry={refetch} />
         ) : (
-          <SkeletonList count={3} />
+          <>
+            <Illustration />
+            <ActivityIndicator
+              aria-label={t('common:loading')}
+              size="large"
+              color={colors.primary.DEFAULT}
+            />
+          </>
         )}
       </ScreenContent>
     </Screen>

@@ -13,6 +13,7 @@ export function ConsentNavigator() {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Consent" component={ConsentScreen} />
       <Stack.Screen name="Policy" component={PolicyScreen} />
+      <Stack.Screen name="Support" component={SupportScreen} />
     </Stack.Navigator>
   );
 }

@@ -5,10 +5,31 @@ import { ConsentSummary } from '../../components/auth/ConsentSummary';
 import { Button } from '../../components/ui/Button';
 import { Heading } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
+import { colors } from '../../constants/tokens';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
-import { acceptPolicy } from '../../services/accountService';
+import { acceptPolicy, signOut } from '../../services/accountService';
+import { useSupportNumber } from '../../store/configStore';
 import { useConsentStore } from '../../store/consentStore';
 import { useCurrentUser } from '../../store/sessionStore';
+
+/** The options of a signed-in user who declines a new policy version. */
+function DeclineLinks({ role, onOpenSupport }) {
+  const { t } = useTranslation();
+  const hasSupport = useSupportNumber() !== null && role !== 'admin';
+
+  return (
+    <>
+      {hasSupport && (
+        <TextButton
+          label={t('account:support.technical.title')}
+          color={colors.white}
+          onPress={onOpenSupport}
+        />
+      )}
+      <TextButton label={t('account:signOut.action')} color={colors.white} onPress={signOut} />
+    </>
+  );
+}
 
 export function ConsentScreen({ navigation }) {
   const { t } = useTranslation();
@@ -21,6 +42,11 @@ export function ConsentScreen({ navigation }) {
   return (
     <BrandScreen
       tagline={t('auth:consent.tagline')}
+      links={
+        user && (
+          <DeclineLinks role={user.role} onOpenSupport={() => navigation.navigate('Support')} />
+        )
+      }
       footer={
         <>
           <Button

@@ -61,15 +61,34 @@ describe('consent', () => {
 
     expect(getLoginBodies()).toEqual([{ phone: PHONE, role: 'customer', consentVersion: 3 }]);
   });
+});
 
-  it('records a higher policy version on the signed-in account', async () => {
+describe('a higher policy version while signed in', () => {
+  beforeEach(() => {
     useConfigStore.setState({ config: buildConfig({ policyVersion: 2 }) });
+    return renderApp(buildCustomer());
+  });
+
+  it('is recorded on the account', async () => {
     fakeApi.setResponse('PATCH /me', ({ body }) => buildCustomer(body));
-    await renderApp(buildCustomer());
 
     await pressButton(AGREE_LABEL);
 
     expect(getCurrentUser().consentVersion).toBe(2);
+  });
+
+  it('leaves support reachable without consent', async () => {
+    await pressButton('الدعم الفني');
+
+    expect(screen.getByRole('button', { name: 'كلّم الدعم الفني' })).toBeOnTheScreen();
+  });
+
+  it('allows signing out without consent', async () => {
+    fakeApi.setResponse('POST /auth/logout', '');
+
+    await pressButton('تسجيل الخروج');
+
+    expect(getCurrentUser()).toBeNull();
   });
 });
 

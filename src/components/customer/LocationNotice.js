@@ -2,6 +2,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
 import { getDevice } from '../../services/deviceService';
 import { movePickupToCurrentLocation } from '../../services/customer/pickupLocationService';
+import { showErrorToast } from '../../services/errorService';
 import { useLocationProblem } from '../../store/customerLocationStore';
 import { useDraftStop } from '../../store/orderDraftStore';
 import { Notice } from '../ui/Notice';
@@ -10,7 +11,7 @@ const ACTION_BY_PROBLEM = {
   denied: { labelKey: 'customer:location.allow', run: movePickupToCurrentLocation },
   blocked: {
     labelKey: 'customer:location.openSettings',
-    run: () => getDevice().links.openAppSettings(),
+    run: () => getDevice().links.openAppSettings().catch(showErrorToast),
   },
   unavailable: { labelKey: 'common:retry', run: movePickupToCurrentLocation },
 };

@@ -39,6 +39,10 @@ export async function createDatabaseIfAbsent(databaseUrl) {
   }
 }
 
+/**
+ * PostgreSQL waits up to 5 s for the database's connections to close. The FORCE option would fail
+ * for a role that is no superuser whenever an autovacuum worker is connected.
+ */
 export async function dropDatabase(databaseUrl) {
-  await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} (FORCE)`);
+  await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)}`);
 }

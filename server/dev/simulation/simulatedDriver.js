@@ -40,7 +40,7 @@ export function createSimulatedDriver(server, login, driverIndex) {
     });
   }
 
-  function startDutyNear(point) {
+  function startAvailabilityNear(point) {
     const [position] = findApproachRoute(point).coordinates;
     return sendRequest('PUT', '/drivers/me/availability', { available: true, ...position });
   }
@@ -72,7 +72,7 @@ export function createSimulatedDriver(server, login, driverIndex) {
     if (progress >= 1) await sendRequest('POST', `/trips/${id}/complete`);
   }
 
-  /** Continues the driver's trip. A free driver jumps to near `order`, or else to the centre. */
+  /** Continues the driver's trip. Without one, moves the driver near `order` or the map's center. */
   async function runStep(order) {
     const { trip } = await sendRequest('GET', '/trips/active');
     if (trip?.status === 'accepted') {
@@ -80,7 +80,7 @@ export function createSimulatedDriver(server, login, driverIndex) {
     } else if (trip?.status === 'started') {
       await driveToDropoff(trip);
     } else {
-      await startDutyNear(order?.pickup ?? cityMap.serviceArea.center);
+      await startAvailabilityNear(order?.pickup ?? cityMap.serviceArea.center);
       if (order) await acceptOrderWhenDue(order);
     }
   }
@@ -88,6 +88,6 @@ export function createSimulatedDriver(server, login, driverIndex) {
   return {
     phone: login.phone,
     runStep,
-    endDuty: () => sendRequest('POST', '/auth/logout'),
+    signOut: () => sendRequest('POST', '/auth/logout'),
   };
 }

@@ -42,18 +42,18 @@ export function createSimulation(server) {
   return {
     runStep: () =>
       runForEachDriver(async (driver) => driver.runStep(await findOldestOrder(database))),
-    endDuty: () => runForEachDriver((driver) => driver.endDuty()),
+    signOut: () => runForEachDriver((driver) => driver.signOut()),
   };
 }
 
-/** Repeats the simulation's step. `stop` resolves once the drivers are off duty. */
+/** Repeats the simulation's step. `stop` resolves once the drivers are signed out. */
 export function startSimulation(server) {
   const simulation = createSimulation(server);
   let isRunning = true;
 
   async function runUntilStopped() {
     while (isRunning) await Promise.all([simulation.runStep(), delay(STEP_INTERVAL_MS)]);
-    await simulation.endDuty();
+    await simulation.signOut();
   }
 
   const completion = runUntilStopped();

@@ -84,7 +84,7 @@ describe('simulated drivers', () => {
   it('continue a trip after a restart', async () => {
     const trip = await advanceTrip(await orderSimulatedTrip(), 12);
 
-    await simulation.endDuty();
+    await simulation.signOut();
     simulation = createSimulation(server);
 
     expect(await advanceTrip(trip, 20)).toMatchObject({ status: 'started' });

@@ -2,8 +2,11 @@ import { cleanEnv, str } from 'envalid';
 import { migrateDatabase } from '../db/migrateDatabase.js';
 
 const { DATABASE_URL } = cleanEnv(process.env, { DATABASE_URL: str() });
-const migrationNames = await migrateDatabase(DATABASE_URL);
 
-console.log(
-  migrationNames.length > 0 ? `Applied ${migrationNames.join(', ')}.` : 'No pending migrations.',
-);
+try {
+  const names = await migrateDatabase(DATABASE_URL);
+  console.log(names.length > 0 ? `Applied ${names.join(', ')}.` : 'No pending migrations.');
+} catch (error) {
+  console.error(`migrate failed. ${error.message}`);
+  process.exitCode = 1;
+}

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { listMigrationNames, MIGRATIONS_TABLE } from './migrateDatabase.js';
+import { listMigrationNames, MIGRATIONS_TABLE } from './migrationFiles.js';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const UNDEFINED_TABLE_SQLSTATE = '42P01';

@@ -1,25 +1,21 @@
-import { readdir } from 'node:fs/promises';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
-
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
-export const MIGRATIONS_TABLE = 'migrations';
-
-export async function listMigrationNames() {
-  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
-  return fileNames.filter((name) => name.endsWith('.sql')).map((name) => path.parse(name).name);
-}
+import { connectClient } from './checkDatabase.js';
+import { MIGRATIONS_DIRECTORY, MIGRATIONS_TABLE } from './migrationFiles.js';
 
 /** Applies the pending migrations in one transaction, and returns their names. */
 export async function migrateDatabase(databaseUrl) {
-  const migrations = await runner({
-    databaseUrl,
-    dir: MIGRATIONS_DIRECTORY,
-    direction: 'up',
-    migrationsTable: MIGRATIONS_TABLE,
-    singleTransaction: true,
-    log: () => {},
-  });
-  return migrations.map((migration) => migration.name);
+  const client = await connectClient(databaseUrl);
+  try {
+    const migrations = await runner({
+      dbClient: client,
+      dir: MIGRATIONS_DIRECTORY,
+      direction: 'up',
+      migrationsTable: MIGRATIONS_TABLE,
+      singleTransaction: true,
+      log: () => {},
+    });
+    return migrations.map((migration) => migration.name);
+  } finally {
+    await client.end();
+  }
 }

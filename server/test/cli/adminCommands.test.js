@@ -1,6 +1,3 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { describe, expect, it, vi } from 'vitest';
 import { PHONE, postLogin, postOtp } from '../auth/signInSteps.js';
 import { describeError } from '../support/apiClient.js';
@@ -9,14 +6,14 @@ import { setUpTestServer } from '../support/testServer.js';
 import { createTrip } from '../support/tripFixtures.js';
 import { createAdmin, createCustomer } from '../support/userFixtures.js';
 import { readUser } from '../users/readUser.js';
+import { runCliScript } from './runCliScript.js';
 
 const server = setUpTestServer();
 
 function runCommand(scriptName, phone = PHONE) {
-  const scriptPath = fileURLToPath(new URL(`../../src/cli/${scriptName}.js`, import.meta.url));
   const { databaseUrl, sessionSecret } = server.context.config;
-  const env = { ...process.env, DATABASE_URL: databaseUrl, SESSION_SECRET: sessionSecret };
-  return promisify(execFile)(process.execPath, [scriptPath, phone], { env, timeout: 20_000 });
+  const variables = { DATABASE_URL: databaseUrl, SESSION_SECRET: sessionSecret };
+  return runCliScript(scriptName, variables, [phone]);
 }
 
 async function runGrantForCode() {

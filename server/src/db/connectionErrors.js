@@ -15,6 +15,8 @@ const UNAVAILABLE_MESSAGE_PATTERN =
 
 export function isDatabaseUnavailableError(error) {
   return (
+    // A stopped database's Unix socket gives ENOENT, the code that a missing file has too.
+    error.syscall === 'connect' ||
     NETWORK_ERROR_CODES.has(error.code) ||
     UNAVAILABLE_SQLSTATE_PATTERN.test(error.code) ||
     UNAVAILABLE_MESSAGE_PATTERN.test(error.message)

@@ -1,11 +1,26 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
+import pg from 'pg';
 import { findFreePort } from './serverProcess.js';
+
+/** Returns the `net.connect` options of the TCP port or Unix socket that pg would use. */
+function getDatabaseAddress(databaseUrl) {
+  const { host, port } = new pg.Client(databaseUrl);
+  return host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
+}
+
+function createProxyUrl(databaseUrl, port) {
+  const url = new URL(databaseUrl);
+  // These parameters take precedence over the host and port in the URL's authority.
+  url.searchParams.set('host', '127.0.0.1');
+  url.searchParams.set('port', port);
+  return url.href;
+}
 
 /** Starts a TCP proxy in front of a database, so that a test can make it unreachable. */
 export async function startDatabaseProxy(databaseUrl) {
-  const target = new URL(databaseUrl);
+  const databaseAddress = getDatabaseAddress(databaseUrl);
   const port = await findFreePort();
   const connections = new Set();
   let isStalled = false;
@@ -13,7 +28,7 @@ export async function startDatabaseProxy(databaseUrl) {
   const server = createServer((connection) => {
     connections.add(connection);
     if (isStalled) connection.cork();
-    const upstream = connect(Number(target.port || 5432), target.hostname);
+    const upstream = connect(databaseAddress);
     // pipeline destroys both sockets when either one fails, which is all that a proxy has to do.
     pipeline(connection, upstream, connection, () => connections.delete(connection));
   });
@@ -42,6 +57,5 @@ export async function startDatabaseProxy(databaseUrl) {
   }
 
   await open();
-  const url = Object.assign(new URL(databaseUrl), { hostname: '127.0.0.1', port }).href;
-  return { url, open, stall, cutConnections, close };
+  return { url: createProxyUrl(databaseUrl, port), open, stall, cutConnections, close };
 }

@@ -8,6 +8,7 @@ import { loadMap } from './map/loadMap.js';
 import { hasMap, STARTER_MAP_DIRECTORY } from './map/mapDirectories.js';
 import { createSocketPushGateway } from './push/socketPushGateway.js';
 import { startServer } from './startServer.js';
+import { prepareUploadDirectory } from './verification/documentStorage.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -21,6 +22,7 @@ async function startProductionServer() {
     );
   }
   await assertDatabaseMigrated(config.databaseUrl);
+  await prepareUploadDirectory(config);
   return startServer({
     config,
     logger,

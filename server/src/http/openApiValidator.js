@@ -8,6 +8,8 @@ export function createOpenApiValidator({ validateResponses }) {
   return OpenApiValidator.middleware({
     apiSpec: OPENAPI_PATH,
     validateResponses,
+    // Checking openapi.yaml itself slows the start, so only development and tests do it.
+    validateApiSpec: validateResponses,
     // The validator's security handlers drop error codes, so authentication runs before it.
     validateSecurity: false,
     // The default mode accepts a date such as 2027-02-29.

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 const OWNER_ONLY_DIRECTORY_MODE = 0o700;
@@ -8,6 +8,16 @@ const OWNER_ONLY_FILE_MODE = 0o600;
 // One directory per user, so that erasure also removes files that a crash left unreferenced.
 function getUserDirectory({ uploadDirectory }, userId) {
   return join(uploadDirectory, userId);
+}
+
+/** Creates UPLOAD_DIRECTORY if absent, and throws unless the process can write to it. */
+export async function prepareUploadDirectory({ uploadDirectory }) {
+  try {
+    await mkdir(uploadDirectory, { recursive: true, mode: OWNER_ONLY_DIRECTORY_MODE });
+    await access(uploadDirectory, constants.W_OK);
+  } catch (error) {
+    throw new Error(`UPLOAD_DIRECTORY is not writable: ${error.message}`, { cause: error });
+  }
 }
 
 /** Writes a JPEG under a new random name, and returns that name. */

@@ -42,6 +42,12 @@ it('names the migrate command when migrations are pending', async () => {
   expect(await readStartUpError({ DATABASE_URL: databaseUrl })).toContain('npm run migrate');
 });
 
+it('names an UPLOAD_DIRECTORY that cannot be created', async () => {
+  const line = await readStartUpError({ UPLOAD_DIRECTORY: `${import.meta.filename}/uploads` });
+
+  expect(line).toContain('UPLOAD_DIRECTORY is not writable');
+});
+
 it('names a port that is in use', async () => {
   const otherServer = createServer().listen(0, '127.0.0.1');
   onTestFinished(() => otherServer.close());

@@ -17,8 +17,7 @@ export function createBatchQuery(queryable, sql) {
   async function runBatch(valuesById) {
     await Promise.allSettled([previousResult, setImmediate()]);
     nextBatch = undefined;
-    // In id order, so that the batches of two processes lock their rows in the same order.
-    const calls = [...valuesById.keys()].sort().map((id) => [id, ...valuesById.get(id)]);
+    const calls = Array.from(valuesById, ([id, values]) => [id, ...values]);
     const columns = calls[0].map((_value, index) => calls.map((call) => call[index]));
     const rows = await queryable.queryRows(sql, columns);
     return new Map(rows.map((row) => [row.id, row]));

@@ -1,13 +1,25 @@
 import { SELECT_ASSIGNED_TRIP_ID } from '../dispatch/driverEligibility.js';
 import { IS_OFFER_OPEN } from '../dispatch/tripOfferQueries.js';
 
-const UPDATE_POSITION_BATCH = `
-  UPDATE driver_profiles
-  SET last_lat = lat, last_lng = lng, last_heading = heading, last_seen_at = now()
-  FROM unnest($1::uuid[], $2::float8[], $3::float8[], $4::float8[]) AS reports (id, lat, lng, heading)
-  WHERE user_id = reports.id AND (available OR EXISTS (${SELECT_ASSIGNED_TRIP_ID}))
-  RETURNING reports.id, (${SELECT_ASSIGNED_TRIP_ID}) AS assigned_trip_id,
-    EXISTS (SELECT FROM trip_offers WHERE driver_id = user_id AND ${IS_OFFER_OPEN}) AS has_open_offers`;
+function buildPositionUpdate(lockClause) {
+  return `
+    UPDATE driver_profiles
+    SET last_lat = lat, last_lng = lng, last_heading = heading, last_seen_at = now()
+    FROM (
+      SELECT batch.*
+      FROM unnest($1::uuid[], $2::float8[], $3::float8[], $4::float8[]) AS batch (id, lat, lng, heading)
+      JOIN driver_profiles ON user_id = batch.id ${lockClause}
+    ) AS reports
+    WHERE user_id = reports.id AND (available OR EXISTS (${SELECT_ASSIGNED_TRIP_ID}))
+    RETURNING reports.id, (${SELECT_ASSIGNED_TRIP_ID}) AS assigned_trip_id,
+      EXISTS (SELECT FROM trip_offers WHERE driver_id = user_id AND ${IS_OFFER_OPEN}) AS has_open_offers`;
+}
+
+// A batch never waits for a lock, which would delay every other driver's report.
+const UPDATE_UNLOCKED_POSITIONS = buildPositionUpdate(
+  'FOR NO KEY UPDATE OF driver_profiles SKIP LOCKED',
+);
+const UPDATE_POSITIONS = buildPositionUpdate('FOR NO KEY UPDATE OF driver_profiles');
 
 /** Returns false, and changes nothing, when the driver is not approved. */
 export async function markDriverAvailable(transaction, driverId, { lat, lng }) {
@@ -32,6 +44,9 @@ export async function markDriverUnavailable(transaction, driverId) {
  *
  * @returns {Promise<{ assignedTripId: string | null, hasOpenOffers: boolean } | undefined>}
  */
-export function updateDriverPosition(database, driverId, { lat, lng, heading = null }) {
-  return database.queryRowInBatch(UPDATE_POSITION_BATCH, [driverId, lat, lng, heading]);
+export async function updateDriverPosition(database, driverId, { lat, lng, heading = null }) {
+  const values = [driverId, lat, lng, heading];
+  const driverState = await database.queryRowInBatch(UPDATE_UNLOCKED_POSITIONS, values);
+  const singleReportColumns = values.map((value) => [value]);
+  return driverState ?? database.queryRow(UPDATE_POSITIONS, singleReportColumns);
 }

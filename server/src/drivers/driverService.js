@@ -37,8 +37,8 @@ async function relayDriverLocation(context, tripId) {
 
 /** Stores a position, relays it to the driver's customer, and returns the driver's open offers. */
 export async function reportLocation(context, driverId, position) {
-  const duty = await updateDriverPosition(context.database, driverId, position);
-  if (!duty) throw new ApiError('not_available');
-  if (duty.assignedTripId) await relayDriverLocation(context, duty.assignedTripId);
-  return duty.hasOpenOffers ? listOpenOffers(context.database, driverId) : [];
+  const driverState = await updateDriverPosition(context.database, driverId, position);
+  if (!driverState) throw new ApiError('not_available');
+  if (driverState.assignedTripId) await relayDriverLocation(context, driverState.assignedTripId);
+  return driverState.hasOpenOffers ? listOpenOffers(context.database, driverId) : [];
 }

@@ -4,11 +4,13 @@ import { reportLocation, setAvailability } from '../support/dispatchFixtures.js'
 import { setUpTestServer } from '../support/testServer.js';
 import {
   createNearbyDriver,
+  createNearbyDrivers,
   createPointNearPickup,
   createTrip,
   getTrip,
 } from '../support/tripFixtures.js';
 import { createDriver } from '../support/userFixtures.js';
+import { waitForLockedQuery } from '../support/waitForLockedQuery.js';
 
 const server = setUpTestServer();
 const POSITION = createPointNearPickup(300);
@@ -77,6 +79,23 @@ describe('PUT /drivers/me/location', () => {
     await reportLocation(driver, POSITION).expect(200);
 
     expect((await getTrip(customer, trip)).driver.location).toMatchObject(POSITION);
+  });
+
+  it("answers other drivers while one driver's report waits for a lock", async () => {
+    const { database } = server.context;
+    const [lockedDriver, otherDriver] = await createNearbyDrivers(server, 2);
+    let lockedStatus;
+
+    const otherResponse = await database.runTransaction(async (transaction) => {
+      await transaction.queryRows('SELECT FROM driver_profiles WHERE user_id = $1 FOR UPDATE', [
+        lockedDriver.id,
+      ]);
+      lockedStatus = reportLocation(lockedDriver, POSITION).then((response) => response.status);
+      await waitForLockedQuery(database);
+      return reportLocation(otherDriver, POSITION);
+    });
+
+    expect([otherResponse.status, await lockedStatus]).toEqual([200, 200]);
   });
 
   it.each([

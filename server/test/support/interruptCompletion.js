@@ -1,5 +1,5 @@
-import { vi } from 'vitest';
 import { sendTripCommand } from './tripFixtures.js';
+import { waitForLockedQuery } from './waitForLockedQuery.js';
 
 /**
  * Sends a driver's `complete`, blocks its transaction between the trip and the earnings, and calls
@@ -7,11 +7,6 @@ import { sendTripCommand } from './tripFixtures.js';
  */
 export async function interruptCompletion(server, { driver, trip }, interrupt) {
   const { database } = server.context;
-  const findBlockedQuery = () =>
-    database.queryRow(
-      `SELECT pid FROM pg_stat_activity
-       WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-    );
   let outcome;
 
   await database.runTransaction(async (transaction) => {
@@ -19,7 +14,7 @@ export async function interruptCompletion(server, { driver, trip }, interrupt) {
       driver.id,
     ]);
     outcome = sendTripCommand(driver, trip, 'complete').catch((error) => error);
-    await vi.waitUntil(findBlockedQuery, { timeout: 15_000 });
+    await waitForLockedQuery(database);
     await interrupt();
   });
   return outcome;

@@ -10,14 +10,22 @@ const PUBLIC_PATHS = new Set([
 ]);
 
 const SELECT_CALLERS = `
-  SELECT id, role, name, blocked, deletion_requested_at, session_id
+  SELECT id, role, name, blocked, deletion_requested_at, session_otp_verified,
+    CASE WHEN session_otp_verified OR session_generation = (SELECT session_generation FROM settings)
+      THEN session_id
+    END AS session_id
   FROM users WHERE deleted_at IS NULL`;
 const SELECT_CALLER_BATCH = `${SELECT_CALLERS} AND id = ANY ($1)`;
 
 /**
  * The authenticated user of a request or socket.
  *
- * @typedef {{ id: string, role: string, name: string | null, sessionId: string }} Caller
+ * @typedef {object} Caller
+ * @property {string} id
+ * @property {string} role
+ * @property {string | null} name
+ * @property {string} sessionId
+ * @property {boolean} sessionOtpVerified
  */
 
 export function assertAccountEnabled(user) {

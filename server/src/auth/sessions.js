@@ -3,7 +3,8 @@ import { endAvailability } from '../trips/tripParticipation.js';
 /** Returns the id that the new token must carry. The transaction must hold the user's row lock. */
 export async function startSession(transaction, userId, { isOtpVerified }) {
   const { sessionId } = await transaction.queryRow(
-    `UPDATE users SET session_id = gen_random_uuid(), session_otp_verified = $2
+    `UPDATE users SET session_id = gen_random_uuid(), session_otp_verified = $2,
+       session_generation = (SELECT session_generation FROM settings)
      WHERE id = $1 RETURNING session_id`,
     [userId, isOtpVerified],
   );

@@ -130,9 +130,9 @@ export function closeOffersOfTrip(transaction, tripId, closeReason) {
   return closeOffers(transaction, { condition, reason: '$2::text' }, [tripId, closeReason]);
 }
 
-export function closeOffersOfDriver(transaction, driverId) {
-  const condition = 'driver_id = $1';
-  return closeOffers(transaction, { condition, reason: `'unavailable'` }, [driverId]);
+export function closeOffersOfDrivers(transaction, driverIds) {
+  const condition = 'driver_id = ANY ($1)';
+  return closeOffers(transaction, { condition, reason: `'unavailable'` }, [driverIds]);
 }
 
 export function closeOverdueOffers(transaction, tripId) {

@@ -32,10 +32,10 @@ export async function markDriverAvailable(transaction, driverId, { lat, lng }) {
   return profile !== undefined;
 }
 
-export async function markDriverUnavailable(transaction, driverId) {
+export async function markDriversUnavailable(transaction, driverIds) {
   await transaction.queryRows(
-    'UPDATE driver_profiles SET available = false WHERE user_id = $1 AND available',
-    [driverId],
+    'UPDATE driver_profiles SET available = false WHERE user_id = ANY ($1) AND available',
+    [driverIds],
   );
 }
 

@@ -7,8 +7,9 @@ import { createAdapterConnections } from './adapterConnections.js';
 
 // Clients send nothing but the handshake.
 const MAX_CLIENT_MESSAGE_BYTES = 4_096;
+const UNVERIFIED_ROOM = 'unverified';
 
-/** Each socket joins the room named by its user's id. */
+/** Each socket joins the room named by its user's id, and UNVERIFIED_ROOM if it had no code. */
 export async function createRealtimeServer(dependencies) {
   const { config, logger } = dependencies;
   const io = new Server({
@@ -51,7 +52,8 @@ export async function createRealtimeServer(dependencies) {
     if (socket.data.caller) next();
   });
   io.on('connection', (socket) => {
-    socket.join(socket.data.caller.id);
+    const { id, sessionOtpVerified } = socket.data.caller;
+    socket.join(sessionOtpVerified ? id : [id, UNVERIFIED_ROOM]);
     // A session that ended during the handshake could not disconnect a socket outside its room.
     authenticateSocket(socket, () => socket.disconnect(true));
   });
@@ -67,6 +69,7 @@ export async function createRealtimeServer(dependencies) {
     attach: (httpServer) => io.attach(httpServer),
     emitToUser,
     disconnectUser: (userId) => io.in(userId).disconnectSockets(true),
+    disconnectUnverifiedUsers: () => io.in(UNVERIFIED_ROOM).disconnectSockets(true),
     /** Closes the sockets and the attached HTTP server, after its requests in flight. */
     async close() {
       await io.close();

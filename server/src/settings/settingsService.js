@@ -1,8 +1,5 @@
 import { recordAdminAction } from '../audit/auditQueries.js';
-import {
-  endAvailabilityOfSignedOutDrivers,
-  revokeUnverifiedSessions,
-} from '../auth/unverifiedSessions.js';
+import { revokeUnverifiedSessions } from '../auth/unverifiedSessions.js';
 import { createFieldError } from '../http/createFieldError.js';
 import { calculateFare } from '../trips/fare.js';
 import { convertToE164 } from '../users/phoneNumbers.js';
@@ -36,9 +33,9 @@ export function calculateExampleFare(prices) {
 }
 
 /** Applies the API's `SettingsUpdate` and returns the settings. */
-export async function updateSettings(context, { adminId, changes }) {
+export function updateSettings(context, { adminId, changes }) {
   assertWholePiastres(changes);
-  const savedSettings = await context.database.runTransaction(async (transaction) => {
+  return context.database.runTransaction(async (transaction) => {
     const currentSettings = await lockSettingsForUpdate(transaction);
     const settings = mergeSettings(currentSettings, changes);
     if (settings.policyVersion < currentSettings.policyVersion) {
@@ -50,6 +47,4 @@ export async function updateSettings(context, { adminId, changes }) {
     await recordAdminAction(transaction, { adminId, action: 'update_settings' });
     return saveSettings(transaction, settings);
   });
-  if (changes.otpEnabled) await endAvailabilityOfSignedOutDrivers(context);
-  return savedSettings;
 }

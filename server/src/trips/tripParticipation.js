@@ -1,9 +1,9 @@
 // What a change to an account does to its trips. A caller that acts on a user locks that user's
 // row first; docs/dispatch.md states the lock order.
 import { publishClosedOffers } from '../dispatch/tripOfferEvents.js';
-import { closeOffersOfDriver, closeOffersOfTrip } from '../dispatch/tripOfferQueries.js';
+import { closeOffersOfDrivers, closeOffersOfTrip } from '../dispatch/tripOfferQueries.js';
 import { addOffersToTotals } from '../dispatch/tripOfferTotals.js';
-import { markDriverUnavailable } from '../drivers/driverQueries.js';
+import { markDriversUnavailable } from '../drivers/driverQueries.js';
 import { ApiError } from '../http/apiError.js';
 import { publishTrip } from './tripEvents.js';
 import {
@@ -39,10 +39,15 @@ export async function assertNoActiveTrip(queryable, userId) {
   if (tripId) throw new ApiError('active_trip_exists', { details: { tripId } });
 }
 
-/** Takes a driver off duty and closes their pending trip offers. Does nothing for other users. */
-export async function endAvailability(context, transaction, userId) {
-  await markDriverUnavailable(transaction, userId);
-  publishClosedOffers(context, transaction, await closeOffersOfDriver(transaction, userId));
+/** Makes locked drivers unavailable and closes their pending trip offers. */
+export async function endAvailabilityOfDrivers(context, transaction, driverIds) {
+  await markDriversUnavailable(transaction, driverIds);
+  publishClosedOffers(context, transaction, await closeOffersOfDrivers(transaction, driverIds));
+}
+
+/** Like endAvailabilityOfDrivers, for one user. Does nothing unless that user is a driver. */
+export function endAvailability(context, transaction, userId) {
+  return endAvailabilityOfDrivers(context, transaction, [userId]);
 }
 
 /**

@@ -1,6 +1,6 @@
 import { ApiError } from '../http/apiError.js';
 import { lockSettingsForShare } from '../settings/settingsQueries.js';
-import { findActiveTrip } from '../trips/tripParticipation.js';
+import { findActiveTripId } from '../trips/tripStateQueries.js';
 import {
   insertAccount,
   lockAccountByPhone,
@@ -16,7 +16,7 @@ import { endSession, startSession } from './sessions.js';
 async function prepareExistingAccount(context, transaction, account, role) {
   await endSession(context, transaction, account.id);
   const isRoleChange = account.role !== 'admin' && account.role !== role;
-  if (isRoleChange && !(await findActiveTrip(transaction, account.id))) {
+  if (isRoleChange && !(await findActiveTripId(transaction, account.id))) {
     await updateRole(transaction, account.id, role);
   }
 }

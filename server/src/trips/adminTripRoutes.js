@@ -1,4 +1,3 @@
-import { createPage, parseCursor } from '../http/pagination.js';
 import { getTripDetails } from './tripDetails.js';
 import { listTrips } from './tripQueries.js';
 import { cancelTripAsAdmin } from './tripService.js';
@@ -15,8 +14,8 @@ export function registerAdminTripRoutes(app, context) {
       isActive: status === 'active',
       referenceNumber,
     };
-    const trips = await listTrips(database, filters, parseCursor(cursor));
-    response.json(createPage(trips.map(createAdminView), (trip) => trip.createdAt));
+    const { items, nextCursor } = await listTrips(database, filters, cursor);
+    response.json({ items: items.map(createAdminView), nextCursor });
   });
 
   app.get('/admin/trips/:id', async (request, response) => {

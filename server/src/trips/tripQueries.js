@@ -1,4 +1,4 @@
-import { PAGE_QUERY_LIMIT } from '../http/pagination.js';
+import { createPage, PAGE_QUERY_LIMIT, parseCursor } from '../http/pagination.js';
 import { IS_TRIP_ACTIVE, isTripAssigned } from './tripStatus.js';
 
 const RECENT_DESTINATION_COUNT = 5;
@@ -110,9 +110,10 @@ export async function findTrip(queryable, tripId) {
  * `driverId` when both are given, and every other filter.
  *
  * @param {{ customerId?: string, driverId?: string, isActive?: boolean, referenceNumber?: string }} filters
- * @param {{ timestamp: Date | null, id: string | null }} cursor
+ * @param {string} [cursor]
  */
 export async function listTrips(queryable, filters, cursor) {
+  const { timestamp, id } = parseCursor(cursor);
   const values = [];
   const bindValue = (value) => `$${values.push(value)}`;
 
@@ -121,9 +122,7 @@ export async function listTrips(queryable, filters, cursor) {
   if (filters.referenceNumber) {
     conditions.push(`reference_number = ${bindValue(filters.referenceNumber)}`);
   }
-  if (cursor.id) {
-    conditions.push(`(created_at, id) < (${bindValue(cursor.timestamp)}, ${bindValue(cursor.id)})`);
-  }
+  if (id) conditions.push(`(created_at, id) < (${bindValue(timestamp)}, ${bindValue(id)})`);
 
   // One subquery per party reads only a page from that party's index; OR would read every trip.
   const partyConditions = [];
@@ -139,7 +138,7 @@ export async function listTrips(queryable, filters, cursor) {
      ${NEWEST_PAGE}`,
     values,
   );
-  return rows.map(convertRowToTrip);
+  return createPage(rows.map(convertRowToTrip), (trip) => trip.createdAt);
 }
 
 export function listRecentDestinations(queryable, customerId) {

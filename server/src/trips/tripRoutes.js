@@ -1,6 +1,6 @@
 import { requireRole } from '../auth/authentication.js';
 import { ApiError } from '../http/apiError.js';
-import { createPage, createSinglePage, parseCursor } from '../http/pagination.js';
+import { createSinglePage } from '../http/pagination.js';
 import { orderTrip } from './orderService.js';
 import { getTripDetails } from './tripDetails.js';
 import { listRecentDestinations, listTrips } from './tripQueries.js';
@@ -24,9 +24,8 @@ function registerReadRoutes(app, context) {
 
   app.get('/trips', requireParty, async ({ caller, query }, response) => {
     const filters = caller.role === 'driver' ? { driverId: caller.id } : { customerId: caller.id };
-    const trips = await listTrips(database, filters, parseCursor(query.cursor));
-    const views = trips.map((trip) => createPartyView(trip, caller.id));
-    response.json(createPage(views, (trip) => trip.createdAt));
+    const { items, nextCursor } = await listTrips(database, filters, query.cursor);
+    response.json({ items: items.map((trip) => createPartyView(trip, caller.id)), nextCursor });
   });
 
   app.get('/trips/active', requireParty, async ({ caller }, response) => {

@@ -11,20 +11,26 @@
  * @property {number} radiusKm
  * @property {number} maxDrivers
  * @property {Date | null} startedAt
- * @property {boolean} isOverdue The deadline for acceptance has passed.
  */
 const STATE_COLUMNS = `
-  id, status, customer_id, driver_id, pickup_lat, pickup_lng, radius_km, max_drivers, started_at,
-  expires_at <= now() AS is_overdue`;
+  id, status, customer_id, driver_id, pickup_lat, pickup_lng, radius_km, max_drivers, started_at`;
 
 export const SELECT_TRIP_STATES = `SELECT ${STATE_COLUMNS} FROM trips`;
 
 /** Matches the active trip of the user `$1`, as its customer or as its driver. */
-export const IS_ACTIVE_TRIP_OF_USER = 'active_customer_id = $1 OR active_driver_id = $1';
+const IS_ACTIVE_TRIP_OF_USER = 'active_customer_id = $1 OR active_driver_id = $1';
 
 /** @returns {Promise<TripState | undefined>} */
 export function lockTrip(transaction, tripId) {
   return transaction.queryRow(`${SELECT_TRIP_STATES} WHERE id = $1 FOR NO KEY UPDATE`, [tripId]);
+}
+
+/** @returns {Promise<TripState | undefined>} The active trip of a customer or driver. */
+export function lockActiveTrip(transaction, userId) {
+  return transaction.queryRow(
+    `${SELECT_TRIP_STATES} WHERE ${IS_ACTIVE_TRIP_OF_USER} FOR NO KEY UPDATE`,
+    [userId],
+  );
 }
 
 export async function findActiveTripId(queryable, userId) {

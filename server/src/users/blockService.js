@@ -1,13 +1,14 @@
 import { recordAdminAction } from '../audit/auditQueries.js';
 import { ApiError } from '../http/apiError.js';
-import { endActiveTrip, findActiveTrip } from '../trips/tripParticipation.js';
+import { endActiveTrip } from '../trips/tripParticipation.js';
+import { lockActiveTrip } from '../trips/tripStateQueries.js';
 import { lockAccount, updateBlock } from './accountQueries.js';
 import { signOutDisabledUser } from './signOutDisabledUser.js';
 import { findUser } from './userQueries.js';
 
 /** A blocked customer's accepted trip continues, so that its driver can finish it and be paid. */
 async function cancelTripOfBlockedUser(context, transaction, userId) {
-  const trip = await findActiveTrip(transaction, userId);
+  const trip = await lockActiveTrip(transaction, userId);
   if (trip && (trip.status === 'searching' || trip.driverId === userId)) {
     await endActiveTrip(context, transaction, trip, {
       status: 'cancelled_by_admin',

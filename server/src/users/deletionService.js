@@ -2,19 +2,19 @@ import { recordAdminAction } from '../audit/auditQueries.js';
 import { lockCaller } from '../auth/authentication.js';
 import { endSession } from '../auth/sessions.js';
 import { ApiError } from '../http/apiError.js';
-import { endActiveTrip, endAvailability, findActiveTrip } from '../trips/tripParticipation.js';
+import { endActiveTrip } from '../trips/tripParticipation.js';
+import { lockActiveTrip } from '../trips/tripStateQueries.js';
 import { lockAccount, updateDeletionRequest } from './accountQueries.js';
 import { signOutDisabledUser } from './signOutDisabledUser.js';
 import { findUser } from './userQueries.js';
 
 async function disableAccount(context, transaction, userId) {
-  const trip = await findActiveTrip(transaction, userId);
+  const trip = await lockActiveTrip(transaction, userId);
   if (trip?.status === 'searching') {
     await endActiveTrip(context, transaction, trip, { status: 'cancelled_by_customer' });
   } else if (trip) {
     throw new ApiError('active_trip_exists', { details: { tripId: trip.id } });
   }
-  await endAvailability(context, transaction, userId);
   await updateDeletionRequest(transaction, userId, { isRequested: true });
 }
 

@@ -2,14 +2,15 @@ import { recordAdminAction } from '../audit/auditQueries.js';
 import { deleteOtpCodes } from '../auth/otpCodes.js';
 import { deleteOtpSends } from '../auth/otpSendLimits.js';
 import { ApiError } from '../http/apiError.js';
-import { eraseTripData } from '../trips/tripParticipation.js';
+import { eraseTripData } from '../trips/eraseTripData.js';
 import { deleteAllDocuments } from '../verification/documentStorage.js';
 import { lockAccount } from './accountQueries.js';
 
 async function eraseAccountRows(transaction, { id, phone }) {
   await transaction.queryRows(
     `UPDATE driver_profiles SET plate = NULL, selfie_file = NULL, id_image_file = NULL,
-       verification = 'none', reject_reason = NULL, submitted_at = NULL
+       verification = 'none', reject_reason = NULL, submitted_at = NULL,
+       last_lat = NULL, last_lng = NULL, last_heading = NULL, last_seen_at = NULL
      WHERE user_id = $1`,
     [id],
   );
@@ -19,6 +20,7 @@ async function eraseAccountRows(transaction, { id, phone }) {
      WHERE id = $1`,
     [id],
   );
+  await transaction.queryRows('DELETE FROM device_tokens WHERE user_id = $1', [id]);
   await deleteOtpCodes(transaction, phone);
   await deleteOtpSends(transaction, phone);
 }

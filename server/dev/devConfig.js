@@ -14,13 +14,18 @@ function loadSessionSecret() {
   return readFileSync(SESSION_SECRET_FILE, 'utf8');
 }
 
+/** Returns the directory of the imported map when there is one, else that of the starter map. */
+export function findDevMapDirectory() {
+  return hasMap(DEFAULT_MAP_DIRECTORY) ? DEFAULT_MAP_DIRECTORY : STARTER_MAP_DIRECTORY;
+}
+
 /** Reads the server's configuration from `environment`, with a default for every variable. */
 export function readDevConfig(environment) {
   return readConfig({
     DATABASE_URL: DEV_DATABASE_URL,
     SESSION_SECRET: loadSessionSecret(),
     LOG_LEVEL: 'warn',
-    MAP_DIRECTORY: hasMap(DEFAULT_MAP_DIRECTORY) ? DEFAULT_MAP_DIRECTORY : STARTER_MAP_DIRECTORY,
+    MAP_DIRECTORY: findDevMapDirectory(),
     ...environment,
   });
 }

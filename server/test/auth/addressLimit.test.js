@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { HOURLY_OTP_REQUESTS_PER_ADDRESS } from '../../src/auth/authRoutes.js';
 import { describeError } from '../support/apiClient.js';
+import { postOtp } from '../support/signInFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { postOtp } from './signInSteps.js';
 
 const server = setUpTestServer();
 

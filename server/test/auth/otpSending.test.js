@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { describeError } from '../support/apiClient.js';
+import { advanceOtpClock, postLogin, postOtp, requestCode } from '../support/signInFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { advanceOtpClock, postLogin, postOtp, requestCode } from './signInSteps.js';
 
 const MINUTE_SEC = 60;
 const HOUR_SEC = 60 * MINUTE_SEC;

@@ -1,7 +1,5 @@
 import { expect, it } from 'vitest';
 import { describeError } from '../support/apiClient.js';
-import { setUpTestServer } from '../support/testServer.js';
-import { createAdmin, createCustomer } from '../support/userFixtures.js';
 import {
   advanceOtpClock,
   createWrongCode,
@@ -9,7 +7,9 @@ import {
   PHONE,
   postLogin,
   requestCode,
-} from './signInSteps.js';
+} from '../support/signInFixtures.js';
+import { setUpTestServer } from '../support/testServer.js';
+import { createAdmin, createCustomer } from '../support/userFixtures.js';
 
 const server = setUpTestServer();
 

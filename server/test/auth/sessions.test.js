@@ -1,11 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createApiClient, describeError } from '../support/apiClient.js';
+import { disableOtp, PHONE, postLogin } from '../support/signInFixtures.js';
 import { connectSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createNearbyDriver, createTrip } from '../support/tripFixtures.js';
-import { createCustomer } from '../support/userFixtures.js';
-import { readUser } from '../users/readUser.js';
-import { disableOtp, PHONE, postLogin } from './signInSteps.js';
+import { createCustomer, readUser } from '../support/userFixtures.js';
 
 const server = setUpTestServer();
 

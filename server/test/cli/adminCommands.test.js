@@ -1,11 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
-import { PHONE, postLogin, postOtp } from '../auth/signInSteps.js';
 import { describeError } from '../support/apiClient.js';
+import { PHONE, postLogin, postOtp } from '../support/signInFixtures.js';
 import { connectSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createTrip } from '../support/tripFixtures.js';
-import { createAdmin, createCustomer } from '../support/userFixtures.js';
-import { readUser } from '../users/readUser.js';
+import { createAdmin, createCustomer, readUser } from '../support/userFixtures.js';
 import { runCliScript } from './runCliScript.js';
 
 const server = setUpTestServer();

@@ -27,7 +27,7 @@ async function restoreUser({ admin, user }) {
     .post('/auth/login')
     .send({ phone: user.localPhone, role: user.initialRole, consentVersion: 1 });
   if (body.token) user.api = createApiClient(server, body.token);
-  return COMMANDS.goOnDuty({ user });
+  return COMMANDS.startAvailability({ user });
 }
 
 async function runCycleAfter(trip, seconds) {
@@ -47,8 +47,8 @@ const COMMANDS = {
   dispatch: () => runDispatchCycle(server.context),
   expireOffers: ({ trip }) => runCycleAfter(trip, 45),
   expireTrip: ({ trip }) => runCycleAfter(trip, 120),
-  goOnDuty: ({ user }) => setAvailability(user, { lat: PICKUP.lat, lng: PICKUP.lng }),
-  goOffDuty: ({ user }) => setAvailability(user),
+  startAvailability: ({ user }) => setAvailability(user, { lat: PICKUP.lat, lng: PICKUP.lng }),
+  endAvailability: ({ user }) => setAvailability(user),
   block: ({ admin, user }) => admin.api.post(`/admin/users/${user.id}/block`).send(REASON),
   switchRole,
   restoreUser,

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
-import { createApiClient, describeError } from '../support/apiClient.js';
+import { describeError } from '../support/apiClient.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { backdateOrders, getDriverStats } from '../support/dispatchFixtures.js';
 import { interruptCompletion } from '../support/interruptCompletion.js';
@@ -47,26 +47,33 @@ it('makes clients reconnect after a cut, and exchanges events with other process
   await expect.poll(() => customerClient.getPayloads('trip:accepted')).toHaveLength(1);
 });
 
-it('returns 503 for a command whose connection is cut, and earns once when it is repeated', async () => {
-  const { trip, driver } = await createTrip(server, 'started');
+it('returns 503 for a command whose connection is cut', async () => {
+  const fixture = await createTrip(server, 'started');
 
-  const response = await interruptCompletion(server, { trip, driver }, proxy.cutConnections);
+  const response = await interruptCompletion(server, fixture, proxy.cutConnections);
 
   expect(describeError(response)).toBe('503 service_unavailable');
+});
+
+it('adds the fare once when a completion is repeated after its connection was cut', async () => {
+  const { trip, driver } = await createTrip(server, 'started');
+  await interruptCompletion(server, { trip, driver }, proxy.cutConnections);
+
   await sendTripCommand(driver, trip, 'complete').expect(200);
+
   expect((await getDriverStats(driver)).totalEarnings).toBe(trip.fareEgp);
 });
 
-it('returns 503 while the database is unreachable', async () => {
-  const customer = await createCustomer(server);
+it.each(['/trips/active', '/health'])(
+  'returns 503 for %s while the database is unreachable',
+  async (path) => {
+    const customer = await createCustomer(server);
 
-  await proxy.close();
+    await proxy.close();
 
-  expect(describeError(await customer.api.get('/trips/active'))).toBe('503 service_unavailable');
-  expect(describeError(await createApiClient(server).get('/health'))).toBe(
-    '503 service_unavailable',
-  );
-});
+    expect(describeError(await customer.api.get(path))).toBe('503 service_unavailable');
+  },
+);
 
 it('returns 503 when the database stops replying', async () => {
   const customer = await createCustomer(server);

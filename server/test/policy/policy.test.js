@@ -1,21 +1,16 @@
 import { expect, it } from 'vitest';
 import { createApiClient } from '../support/apiClient.js';
+import { updateSettings } from '../support/dispatchFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createAdmin } from '../support/userFixtures.js';
 
 const server = setUpTestServer();
-
-async function updateSettings(changes) {
-  const admin = await createAdmin(server);
-  await admin.api.patch('/admin/settings').send(changes).expect(200);
-}
 
 async function getPageHtml() {
   return (await createApiClient(server).get('/privacy').expect('Content-Type', /html/)).text;
 }
 
 it('gives the policy the current policyVersion', async () => {
-  await updateSettings({ policyVersion: 3 });
+  await updateSettings(server, { policy_version: 3 });
 
   expect((await createApiClient(server).get('/policy')).body.version).toBe(3);
 });
@@ -35,7 +30,7 @@ it('marks the web page as Arabic and right-to-left', async () => {
 });
 
 it('links a deletion request to the support number', async () => {
-  await updateSettings({ supportNumber: '01098765432' });
+  await updateSettings(server, { support_number: '+201098765432' });
 
   expect(await getPageHtml()).toContain('href="https://wa.me/201098765432?text=');
 });

@@ -1,11 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { PHONE, postLogin, requestCode } from '../auth/signInSteps.js';
 import { createApiClient, describeError } from '../support/apiClient.js';
+import { setAvailability } from '../support/dispatchFixtures.js';
+import { PHONE, postLogin, requestCode } from '../support/signInFixtures.js';
 import { connectSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createTrip, getTrip, PICKUP } from '../support/tripFixtures.js';
-import { createAdmin, createDriver } from '../support/userFixtures.js';
-import { readUser } from '../users/readUser.js';
+import { createPointNearPickup, createTrip, getTrip } from '../support/tripFixtures.js';
+import { createAdmin, createDriver, readUser } from '../support/userFixtures.js';
 
 const DEFAULT_SETTINGS = {
   baseFareEgp: 10,
@@ -118,8 +118,7 @@ describe('switching verification on', () => {
     const { id } = await createDriver(server, { localPhone: PHONE });
     const { token } = (await postLogin(server, { role: 'driver', code })).body;
     const api = createApiClient(server, token);
-    const availability = { available: true, lat: PICKUP.lat, lng: PICKUP.lng };
-    await api.put('/drivers/me/availability').send(availability).expect(200);
+    await setAvailability({ api }, createPointNearPickup(0)).expect(200);
     return { id, token, api };
   }
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { normalizeArabic } from '../../src/text/normalizeArabic.js';
+import { convertToE164 } from '../../src/users/phoneNumbers.js';
+import { findUser } from '../../src/users/userQueries.js';
 import { createApiClient } from './apiClient.js';
 
 let userCount = 0;
@@ -11,7 +13,7 @@ let userCount = 0;
 async function createUser(server, { role, name, localPhone }) {
   userCount += 1;
   localPhone ??= `012${String(userCount).padStart(8, '0')}`;
-  const phone = `+2${localPhone}`;
+  const phone = convertToE164(localPhone);
   const sessionId = randomUUID();
   const { id } = await server.context.database.queryRow(
     `INSERT INTO users (phone, name, search_name, role, consent_version, session_id, session_otp_verified)
@@ -49,4 +51,9 @@ export async function createDriver(
     [driver.id, plate, verification, Boolean(location), location?.lat, location?.lng],
   );
   return driver;
+}
+
+/** Reads a user from the database, which also works once that user's token is revoked. */
+export function readUser(server, { id }) {
+  return findUser(server.context.database, id);
 }

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { disableOtp, postLogin, postOtp } from '../auth/signInSteps.js';
 import { describeError } from '../support/apiClient.js';
 import { readAllPages } from '../support/readAllPages.js';
+import { disableOtp, postLogin, postOtp } from '../support/signInFixtures.js';
 import { connectSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 import {
@@ -10,8 +10,7 @@ import {
   getTrip,
   sendTripCommand,
 } from '../support/tripFixtures.js';
-import { createAdmin, createCustomer } from '../support/userFixtures.js';
-import { readUser } from './readUser.js';
+import { createAdmin, createCustomer, readUser } from '../support/userFixtures.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { disableOtp, postLogin, requestCode } from '../auth/signInSteps.js';
 import { describeError } from '../support/apiClient.js';
 import { readAllPages } from '../support/readAllPages.js';
+import { disableOtp, postLogin, requestCode } from '../support/signInFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createTrip, getTrip } from '../support/tripFixtures.js';
 import { createAdmin, createDriver } from '../support/userFixtures.js';

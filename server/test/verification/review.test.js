@@ -1,12 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { describeError } from '../support/apiClient.js';
+import { setAvailability } from '../support/dispatchFixtures.js';
 import { readAllPages } from '../support/readAllPages.js';
 import { connectSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 import {
+  createPointNearPickup,
   createTrip,
   listOfferedTripIds,
-  PICKUP,
   sendTripCommand,
 } from '../support/tripFixtures.js';
 import { createAdmin, createCustomer, createDriver } from '../support/userFixtures.js';
@@ -55,13 +56,12 @@ describe.each([
 });
 
 it('lets a driver go available only after approval', async () => {
-  const availability = { available: true, lat: PICKUP.lat, lng: PICKUP.lng };
-  const goAvailable = () => pendingDriver.api.put('/drivers/me/availability').send(availability);
-  expect(describeError(await goAvailable())).toBe('409 not_approved');
+  const position = createPointNearPickup(0);
+  expect(describeError(await setAvailability(pendingDriver, position))).toBe('409 not_approved');
 
   await approveDriver(pendingDriver);
 
-  expect((await goAvailable()).status).toBe(200);
+  expect((await setAvailability(pendingDriver, position)).status).toBe(200);
 });
 
 it('approves the submission that the administrator reviewed', async () => {

@@ -1,4 +1,5 @@
-import { createApiClient } from '../support/apiClient.js';
+import { convertToE164 } from '../../src/users/phoneNumbers.js';
+import { createApiClient } from './apiClient.js';
 
 export const PHONE = '01012345678';
 
@@ -15,7 +16,7 @@ export function postLogin(server, fields) {
 /** Requests a code and returns it as the fake sender received it. */
 export async function requestCode(server, phone = PHONE) {
   await postOtp(server, phone).expect(200);
-  return server.context.otpSender.getLatestCode(`+2${phone}`);
+  return server.context.otpSender.getLatestCode(convertToE164(phone));
 }
 
 export function createWrongCode(code) {

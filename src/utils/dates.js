@@ -8,8 +8,9 @@ dayjs.locale({
   meridiem: (hour) => i18n.t(hour < 12 ? 'common:date.am' : 'common:date.pm'),
 });
 
+/** The no-break space keeps the one-letter day period on the line of its time. */
 export function formatTime(value) {
-  return dayjs(value).format('h:mm A');
+  return dayjs(value).format('h:mm\u00A0A');
 }
 
 /** Formats the day and month of a timestamp or `YYYY-MM-DD`, with the year unless it is this one. */

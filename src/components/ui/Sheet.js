@@ -57,11 +57,7 @@ export function Sheet({ topClearance, footer, onHeightChange, children, ...botto
           style={{ maxHeight, paddingBottom: insets.bottom }}
           onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height + HANDLE_HEIGHT)}
         >
-          <FormScrollView
-            contentContainerClassName="gap-3 px-5 pb-3 pt-1"
-
-            persistentScrollbar
-          >
+          <FormScrollView contentContainerClassName="gap-3 px-5 pb-3 pt-1" persistentScrollbar>
             {children}
           </FormScrollView>
           {footer && <View className="gap-2 px-5 pb-4 pt-1">{footer}</View>}

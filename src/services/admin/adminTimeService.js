@@ -1,15 +1,23 @@
 import { getRemainingMs, getServerTime } from '../../api/serverClock';
 import { MAX_POSITION_AGE_MS } from '../../constants/dispatch';
-import { addToIsoDate, formatIsoDate } from '../../utils/calendar';
+import { addToIsoDate } from '../../utils/calendar';
 
 export const DELETION_PERIOD_DAYS = 30;
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DEFAULT_PROMOTION_DAYS = 7;
+const CAIRO_DATE_OPTIONS = {
+  timeZone: 'Africa/Cairo',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+};
 
-/** Returns today as `YYYY-MM-DD`, by the server's clock. */
+/** Returns today in Cairo as `YYYY-MM-DD`, whatever the phone's clock and time zone are. */
 export function getToday() {
-  return formatIsoDate(getServerTime());
+  const date = new Date(getServerTime()).toLocaleDateString('en-US', CAIRO_DATE_OPTIONS);
+  const [month, day, year] = date.split('/');
+  return `${year}-${month}-${day}`;
 }
 
 export function getDefaultPromotionPeriod() {

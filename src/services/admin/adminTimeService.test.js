@@ -3,10 +3,11 @@ import {
   getDefaultPromotionPeriod,
   getDeletionDaysLeft,
   getPromotionStatus,
+  getToday,
   isLocationStale,
 } from './adminTimeService';
 
-const SERVER_TIME_MS = new Date(2030, 0, 9, 12).getTime();
+const SERVER_TIME_MS = Date.parse('2030-01-09T10:00:00Z');
 const MINUTES_PER_DAY = 24 * 60;
 
 function getTimeAfter(minutes) {
@@ -42,4 +43,13 @@ it.each([
   [3, true],
 ])('treats a location that is %d minutes old as stale: %s', (ageMinutes, expectedResult) => {
   expect(isLocationStale({ seenAt: getTimeAfter(-ageMinutes) })).toBe(expectedResult);
+});
+
+it.each([
+  ['2027-07-01T21:30:00Z', '2027-07-02'],
+  ['2027-01-01T21:30:00Z', '2027-01-01'],
+])('takes the day of %s in Cairo', (time, expectedDate) => {
+  synchronizeServerClock(Date.parse(time));
+
+  expect(getToday()).toBe(expectedDate);
 });

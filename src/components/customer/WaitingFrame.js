@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/tokens';
@@ -18,6 +19,7 @@ export function WaitingFrame({ trip, children }) {
   const insets = useSafeAreaInsets();
   const hasMap = !useIsCompactScreen();
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const [bannerHeight, setBannerHeight] = useState(0);
 
   return (
     <View className="flex-1 bg-primary" style={{ paddingBottom: insets.bottom }}>
@@ -25,14 +27,20 @@ export function WaitingFrame({ trip, children }) {
       <View className="absolute inset-0">
         {hasMap && (
           <View className="justify-end" style={{ height: mapHeight }}>
-            <TripRouteMap trip={trip} topInset={insets.top} bottomInset={CONTENT_OVERLAP} />
+            <TripRouteMap
+              trip={trip}
+              topInset={insets.top + bannerHeight}
+              bottomInset={CONTENT_OVERLAP}
+            />
             <LinearGradient colors={FADE_COLORS} style={{ height: FADE_HEIGHT }} />
           </View>
         )}
         <Gradient variant="vertical" className="flex-1" />
       </View>
       <View style={{ paddingTop: insets.top, minHeight: hasMap ? mapHeight - CONTENT_OVERLAP : 0 }}>
-        <OfflineBanner />
+        <View onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}>
+          <OfflineBanner />
+        </View>
       </View>
       <View className="flex-1 gap-3 px-5 py-4">{children}</View>
     </View>

@@ -9,6 +9,7 @@ import { createPool } from '../db/database.js';
 export function createAdapterConnections({ databaseUrl, logger }) {
   const pool = createPool({ databaseUrl, logger, poolSize: 2, pipeline: true });
   const events = new EventEmitter();
+  let listenerPromise;
   let publisherPromise;
 
   async function checkOutClient() {
@@ -17,8 +18,18 @@ export function createAdapterConnections({ databaseUrl, logger }) {
     return client.once('end', () => client.release(true));
   }
 
+  function discardListener() {
+    listenerPromise = undefined;
+  }
+
   async function connect() {
-    const listener = await checkOutClient();
+    // The adapter makes two attempts after losing a connection during LISTEN, and retries a failed
+    // attempt even after it is closed. A promise that never settles ends such an attempt.
+    if (listenerPromise || pool.ending) return new Promise(() => {});
+
+    listenerPromise = checkOutClient();
+    listenerPromise.then((client) => client.once('end', discardListener), discardListener);
+    const listener = await listenerPromise;
     events.emit('listening');
     return listener;
   }
@@ -39,9 +50,8 @@ export function createAdapterConnections({ databaseUrl, logger }) {
 
   /** Resolves once the events that are in the pipeline have been published. */
   async function close() {
-    const [{ value: publisher }] = await Promise.allSettled([publisherPromise]);
-    await publisher?.end();
-    await pool.end();
+    const results = await Promise.allSettled([listenerPromise, publisherPromise]);
+    await Promise.all([...results.map(({ value: client }) => client?.end()), pool.end()]);
   }
 
   return { connect, query, events, close };
